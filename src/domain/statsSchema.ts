@@ -19,7 +19,6 @@ const QuestionStatSchema = v.object({
   ...AnswerCountsSchema.entries,
   lastResult: v.boolean(),
   lastAnsweredAt: TimestampSchema,
-  lastVariantIndex: CountSchema,
   missStreak: CountSchema,
 });
 export type QuestionStat = v.InferOutput<typeof QuestionStatSchema>;

@@ -1,0 +1,35 @@
+import type {LevelFilter} from './content';
+
+export const PASS_PERCENT = 70;
+
+interface ExamFormat {
+  readonly questionCount: number;
+  readonly pointsPerQuestion: number;
+  /** Study-guide pacing. The real exam times the whole paper, not 第1問. */
+  readonly minutes: number;
+}
+
+const LEVEL_3_FORMAT: ExamFormat = {
+  questionCount: 15,
+  pointsPerQuestion: 3,
+  minutes: 15,
+};
+const LEVEL_2_FORMAT: ExamFormat = {
+  questionCount: 5,
+  pointsPerQuestion: 4,
+  minutes: 10,
+};
+
+export function getExamFormat(level: LevelFilter): ExamFormat {
+  return level === '2' ? LEVEL_2_FORMAT : LEVEL_3_FORMAT;
+}
+
+export function getMaxExamScore(level: LevelFilter): number {
+  const {questionCount, pointsPerQuestion} = getExamFormat(level);
+  return questionCount * pointsPerQuestion;
+}
+
+/** The lowest whole score that reaches `PASS_PERCENT`. */
+export function getPassingScore(level: LevelFilter): number {
+  return Math.ceil((getMaxExamScore(level) * PASS_PERCENT) / 100);
+}
