@@ -57,7 +57,15 @@ function listNettingDifferences(
   submitted: readonly JournalLine[],
   expected: readonly JournalLine[],
 ): Extract<Difference, {account: string}>[] {
-  return [...new Set(submitted.map(line => line.account))].flatMap(account => {
+  // While an expected line is missing, an account outside the answer is a wrong
+  // account, even if its two sides cancel out.
+  const candidateLines = expected.every(line => includesLine(submitted, line))
+    ? submitted
+    : submitted.filter(line =>
+        expected.some(({account}) => account === line.account),
+      );
+  const accounts = new Set(candidateLines.map(line => line.account));
+  return [...accounts].flatMap(account => {
     const submittedSummary = summarizeAccount(submitted, account);
     const expectedSummary = summarizeAccount(expected, account);
     if (
@@ -78,12 +86,23 @@ function listLineDifferences(
 ): Difference[] {
   const unpairedLines = new Set(submittedLines);
   const submittedByExpected = new Map<JournalLine, JournalLine>();
+  // Among pairs that share the same fields, the nearest amounts go first.
+  const candidatePairs = expectedLines
+    .flatMap(expected =>
+      submittedLines.map(submitted => ({
+        submitted,
+        expected,
+        distance: Math.abs(submitted.amount - expected.amount),
+      })),
+    )
+    .sort((first, second) => first.distance - second.distance);
   for (const fields of PAIRING_FIELDS) {
-    for (const expected of expectedLines) {
-      const submitted = [...unpairedLines].find(line =>
-        fields.every(field => line[field] === expected[field]),
-      );
-      if (submitted && !submittedByExpected.has(expected)) {
+    for (const {submitted, expected} of candidatePairs) {
+      if (
+        unpairedLines.has(submitted) &&
+        !submittedByExpected.has(expected) &&
+        fields.every(field => submitted[field] === expected[field])
+      ) {
         submittedByExpected.set(expected, submitted);
         unpairedLines.delete(submitted);
       }
