@@ -155,6 +155,9 @@ export function submitDrafts(
   run: SessionRun,
   context: EngineContext,
 ): SessionRun {
+  if (run.session.state !== 'active') {
+    return run;
+  }
   const {feedback} = MODE_RULES[run.session.mode];
   const attempts = [
     ...run.attempts,
