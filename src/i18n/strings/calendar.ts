@@ -1,0 +1,3 @@
+export const ja = {};
+
+export const en: typeof ja = {};
