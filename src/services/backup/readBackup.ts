@@ -16,8 +16,8 @@ import type {PickedFile} from '../types';
 import {BackupError} from './backupError';
 import {BACKUP_HEADER, MAX_BACKUP_BYTE_COUNT} from './backupFormat';
 
-/** What UTF-16 and legacy encodings contain once they are decoded as UTF-8. */
-const MISDECODED_CHARACTERS = ['\0', '\ufffd'];
+/** Covers the header of a re-indented file in a 4-byte encoding. */
+const HEADER_LENGTH = 1000;
 
 const FormatSchema = v.object({format: v.literal(BACKUP_HEADER.format)});
 
@@ -49,6 +49,16 @@ export interface Backup {
   readonly summary: BackupSummary;
 }
 
+/** Decoded as UTF-8, UTF-16 contains U+0000 and Shift_JIS contains U+FFFD. */
+function isMisdecoded(text: string): boolean {
+  // The last character is excluded, because truncation can turn it into U+FFFD.
+  const header = text.slice(0, HEADER_LENGTH).slice(0, -1);
+  return (
+    header.replaceAll('\0', '').includes(BACKUP_HEADER.format) &&
+    (header.includes('\0') || header.includes('\ufffd'))
+  );
+}
+
 async function readJson(file: PickedFile): Promise<unknown> {
   if (file.byteCount > MAX_BACKUP_BYTE_COUNT) {
     throw new BackupError('tooLarge');
@@ -64,11 +74,7 @@ async function readJson(file: PickedFile): Promise<unknown> {
   try {
     return JSON.parse(text);
   } catch {
-    // Truncation inside a character leaves one replacement character at the end.
-    const isMisdecoded = MISDECODED_CHARACTERS.some(character =>
-      text.slice(0, -1).includes(character),
-    );
-    throw new BackupError(isMisdecoded ? 'wrongEncoding' : 'invalidJson');
+    throw new BackupError(isMisdecoded(text) ? 'wrongEncoding' : 'invalidJson');
   }
 }
 
