@@ -1,15 +1,33 @@
+import {parseISO} from 'date-fns/parseISO';
 import * as v from 'valibot';
 import {hasLostAttempts} from './backupRecordRules';
+import {TimestampSchema} from './primitives';
 import {AttemptSchema, SessionSchema, type SessionRecord} from './session';
+
+/** Some JSON formatters rewrite timestamps, with another precision or UTC offset. */
+export const OffsetTimestampSchema = v.union([
+  TimestampSchema,
+  v.pipe(
+    v.string(),
+    v.isoTimestamp(),
+    v.transform(text => parseISO(text).toJSON()),
+    TimestampSchema,
+  ),
+]);
+
+const NestedAttemptSchema = v.object({
+  ...v.omit(AttemptSchema, ['sessionId']).entries,
+  answeredAt: OffsetTimestampSchema,
+});
 
 /** A session with its attempts nested, as storage and backup files hold it. */
 export const NestedRecordSchema = v.pipe(
   v.object({
     ...SessionSchema.entries,
+    startedAt: OffsetTimestampSchema,
+    endedAt: v.nullable(OffsetTimestampSchema),
     /** Null when the attempts were lost to damage. */
-    attempts: v.nullable(
-      v.pipe(v.array(v.omit(AttemptSchema, ['sessionId'])), v.nonEmpty()),
-    ),
+    attempts: v.nullable(v.pipe(v.array(NestedAttemptSchema), v.nonEmpty())),
   }),
   v.transform(({attempts, ...session}): SessionRecord => ({
     session,

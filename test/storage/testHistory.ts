@@ -68,6 +68,15 @@ export function listWrites({calls}: MemoryStorage) {
   return calls.filter(({method}) => !method.startsWith('get'));
 }
 
+/** `path` has the form `sessions.0.score`. */
+export function replaceJsonValue(text: string, path: string, value: unknown) {
+  const json = JSON.parse(text);
+  const keys = path.split('.');
+  const lastKey = keys.pop()!;
+  keys.reduce((parent, key) => parent[key], json)[lastKey] = value;
+  return JSON.stringify(json);
+}
+
 /** Decodes `content` as the file adapters do: invalid UTF-8 becomes U+FFFD. */
 export function readBackupContent(
   content: string | Buffer,

@@ -2,6 +2,7 @@ import {buildRecord} from '../../../test/builders/sessions';
 import {
   EXPORT_DATE,
   readBackupContent,
+  replaceJsonValue,
 } from '../../../test/storage/testHistory';
 import {ignoreProgress} from '../storage/batches';
 import {MAX_BACKUP_BYTE_COUNT} from './backupFormat';
@@ -21,22 +22,18 @@ const TEXT = serializeBackup(RECORDS, EXPORT_DATE);
 const BYTES = Buffer.from(TEXT);
 const INDENTED_TEXT = JSON.stringify(JSON.parse(TEXT), null, '\t');
 
-function replaceValue(path: string, value: unknown) {
-  const json = JSON.parse(TEXT);
-  const keys = path.split('.');
-  const lastKey = keys.pop()!;
-  keys.reduce((parent, key) => parent[key], json)[lastKey] = value;
-  return JSON.stringify(json);
-}
-
 it.each([
   ['as exported', TEXT],
+  [
+    'with timestamps at another offset',
+    TEXT.replaceAll('T03:05:00.000Z', 'T12:05:00+09:00'),
+  ],
   ['re-indented', INDENTED_TEXT],
   ['with CRLF line ends', `${INDENTED_TEXT}\n`.replaceAll('\n', '\r\n')],
   ['with a byte-order mark', `\ufeff${TEXT}`],
   [
     'with an added entitlement',
-    replaceValue('entitlement', {adsRemoved: true}),
+    replaceJsonValue(TEXT, 'entitlement', {adsRemoved: true}),
   ],
 ])('reads a file %s', async (_, text) => {
   expect(await readBackupContent(text)).toEqual({
@@ -98,6 +95,11 @@ it.each([
     'wrongEncoding',
   ],
   ["another app's JSON", '{"formatVersion":9,"sessions":[]}', 'otherFormat'],
+  [
+    'one garbled account name',
+    TEXT.replace('現金', '\ufffd?金'),
+    'wrongEncoding',
+  ],
   ['JSON null', 'null', 'otherFormat'],
   [
     'a newer version',
@@ -116,6 +118,7 @@ it.each([
   ['exportedAt', '2027-02-30T00:00:00.000Z'],
   ['sessions', {}],
   ['sessions.0', null],
+  ['sessions.0.startedAt', '2027-01-08T03:05:00'],
   ['sessions.0.mode', 'survival'],
   ['sessions.0.endedAt', null],
   ['sessions.0.totalCount', 3],
@@ -142,7 +145,7 @@ it.each([
   ['sessions.3.totalCount', 16],
 ])('names the impossible value at %s', async (path, value) => {
   await expect(
-    readBackupContent(replaceValue(path, value)),
+    readBackupContent(replaceJsonValue(TEXT, path, value)),
   ).rejects.toMatchObject({
     reason: 'impossibleValue',
     path,

@@ -1,14 +1,13 @@
 import * as v from 'valibot';
-import {NestedRecordSchema} from '../../domain/backupRecord';
+import {
+  NestedRecordSchema,
+  OffsetTimestampSchema,
+} from '../../domain/backupRecord';
 import {
   findDuplicateId,
   listImpossibleValues,
 } from '../../domain/backupRecordRules';
-import {
-  CountSchema,
-  TimestampSchema,
-  type LocalDate,
-} from '../../domain/primitives';
+import {CountSchema, type LocalDate} from '../../domain/primitives';
 import type {SessionRecord} from '../../domain/session';
 import {processInBatches} from '../storage/batches';
 import type {ProgressListener} from '../storage/types';
@@ -31,7 +30,7 @@ const NewerVersionSchema = v.object({
 const EnvelopeSchema = v.object({
   formatVersion: v.literal(BACKUP_HEADER.formatVersion),
   appName: v.string(),
-  exportedAt: TimestampSchema,
+  exportedAt: OffsetTimestampSchema,
   sessions: v.array(v.unknown()),
 });
 
@@ -59,7 +58,7 @@ function isMisdecoded(text: string): boolean {
   );
 }
 
-async function readJson(file: PickedFile): Promise<unknown> {
+async function readFileText(file: PickedFile): Promise<string> {
   if (file.byteCount > MAX_BACKUP_BYTE_COUNT) {
     throw new BackupError('tooLarge');
   }
@@ -71,6 +70,10 @@ async function readJson(file: PickedFile): Promise<unknown> {
   if (text === '') {
     throw new BackupError('empty');
   }
+  return text;
+}
+
+function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
@@ -91,7 +94,8 @@ function parseValue<Value>(
   return result.output;
 }
 
-function parseEnvelope(json: unknown): v.InferOutput<typeof EnvelopeSchema> {
+function parseEnvelope(text: string): v.InferOutput<typeof EnvelopeSchema> {
+  const json = parseJson(text);
   if (!v.is(FormatSchema, json)) {
     throw new BackupError('otherFormat');
   }
@@ -99,7 +103,7 @@ function parseEnvelope(json: unknown): v.InferOutput<typeof EnvelopeSchema> {
     throw new BackupError('newerVersion');
   }
   const envelope = parseValue(EnvelopeSchema, json);
-  if (envelope.appName !== BACKUP_HEADER.appName) {
+  if (envelope.appName !== BACKUP_HEADER.appName || text.includes('\ufffd')) {
     throw new BackupError('wrongEncoding');
   }
   return envelope;
@@ -132,7 +136,7 @@ export async function readBackup(
   file: PickedFile,
   onProgress: ProgressListener,
 ): Promise<Backup> {
-  const {exportedAt, sessions} = parseEnvelope(await readJson(file));
+  const {exportedAt, sessions} = parseEnvelope(await readFileText(file));
   const records: SessionRecord[] = [];
   await processInBatches(
     sessions,
