@@ -1,7 +1,6 @@
 import {freeze} from '@reduxjs/toolkit';
 import {setDraft} from '../../../test/builders/runs';
 import {CORRECT_ENTRY} from '../../../test/builders/questions';
-import {createMemoryStorage} from '../../../test/fakes/memoryStorage';
 import {
   answerQuestion,
   buildShortRecords,
