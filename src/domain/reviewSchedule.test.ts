@@ -38,10 +38,13 @@ describe('scheduleReview', () => {
   });
 
   it.each([true, false])(
-    'ignores a second attempt on one day after isCorrect=%s',
+    'keeps the memory state, and is due the next day, when the opposite result follows isCorrect=%s',
     isCorrect => {
       const card = reviewCard(undefined, '2027-01-10', isCorrect);
-      expect(reviewCard(card, '2027-01-10', !isCorrect)).toEqual(card);
+      expect(reviewCard(card, '2027-01-10', !isCorrect)).toEqual({
+        ...card,
+        dueDate: '2027-01-11',
+      });
     },
   );
 
