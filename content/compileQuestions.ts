@@ -28,6 +28,7 @@ export const SUBSET_RULES = {
 };
 
 export const BANK_RULES = {
+  'question-counts': bankRules.checkQuestionCounts,
   ...SUBSET_RULES,
   replacements: bankRules.checkReplacements,
   'answer-positions': bankRules.checkAnswerPositions,
