@@ -8,7 +8,7 @@ import {
 import type {CalculatorError, Expression} from '../domain/calculator';
 import type {Side} from '../domain/journal';
 import type {SessionItem} from '../domain/session';
-import {questionOpened} from './sessionSlice';
+import {questionOpened, timeExpired} from './sessionSlice';
 
 export interface BoardEdit {
   readonly type: 'placed' | 'removed';
@@ -65,13 +65,17 @@ export const boardSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(questionOpened, (_state, action) => {
-      const {items, position} = action.payload.run;
-      const item = items[position];
-      return item
-        ? {...initialState, item, position, draft: item.draft}
-        : initialState;
-    }),
+    builder
+      .addCase(timeExpired, state => {
+        state.keypad = null;
+      })
+      .addCase(questionOpened, (_state, action) => {
+        const {items, position} = action.payload.run;
+        const item = items[position];
+        return item
+          ? {...initialState, item, position, draft: item.draft}
+          : initialState;
+      }),
 });
 
 export const {draftEdited, sideSelected, balanceChecked, keypadChanged} =

@@ -17,7 +17,7 @@ import {
   selectDraft,
   selectDraftTotals,
   selectModeRules,
-  selectRun,
+  selectUsesKeypad,
 } from './selectors';
 
 export interface SubmitWarning {
@@ -44,7 +44,7 @@ export function tapSlot(slot: SlotAddress): AppThunk {
     if (!dispatch(confirmKeypad())) {
       return;
     }
-    if (slot.kind === 'amount' && selectRun(getState())?.usesKeypad) {
+    if (slot.kind === 'amount' && selectUsesKeypad(getState())) {
       dispatch(sideSelected(slot.side));
       dispatch(openKeypad(slot));
     } else if (getCard(selectDraft(getState()), slot) === null) {

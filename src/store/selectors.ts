@@ -5,7 +5,7 @@ import {resolveEdition} from '../domain/examDate';
 import {calculateTotals} from '../domain/journal';
 import {MODE_RULES, type ModeRules} from '../domain/modes';
 import type {LocalDate} from '../domain/primitives';
-import type {SessionRun} from '../domain/session';
+import type {Mode, SessionRun} from '../domain/session';
 import {getRemainingMs} from '../domain/sessionEngine';
 import type {Settings} from '../domain/settings';
 import type {Stats} from '../domain/statsSchema';
@@ -40,8 +40,12 @@ export function selectActiveRun(state: RootState): SessionRun | null {
   return run?.session.state === 'active' ? run : null;
 }
 
+export function selectMode(state: RootState): Mode {
+  return selectRun(state)?.session.mode ?? 'standard';
+}
+
 export function selectModeRules(state: RootState): ModeRules {
-  return MODE_RULES[selectRun(state)?.session.mode ?? 'standard'];
+  return MODE_RULES[selectMode(state)];
 }
 
 export function selectDraft(state: RootState): Board {
@@ -63,4 +67,12 @@ export function selectDeadline({session}: RootState): number | null {
   return session.run && session.clockStartedAt !== null
     ? session.clockStartedAt + getRemainingMs(session.run)
     : null;
+}
+
+export function selectQuestionCount(state: RootState): number {
+  return selectRun(state)?.items.length ?? 0;
+}
+
+export function selectUsesKeypad(state: RootState): boolean {
+  return selectRun(state)?.usesKeypad ?? false;
 }

@@ -1,13 +1,11 @@
+import {parenthesizeExpression, type Expression} from '../domain/calculator';
+import {groupDigits} from '../domain/variants';
+
 /** Shown for a figure that does not exist yet. */
 export const NO_VALUE = '—';
 
-/** Inserts thousands separators into every run of digits in `text`. */
-export function groupDigits(text: string): string {
-  return text.replace(/\B(?=(?:\d{3})+\b)/g, ',');
-}
-
 export function formatNumber(value: number | undefined): string {
-  return value === undefined ? NO_VALUE : groupDigits(String(value));
+  return value === undefined ? NO_VALUE : groupDigits(value);
 }
 
 export function formatYen(amount: number): string {
@@ -23,7 +21,14 @@ export function formatPercent(ratio: number | null): string {
 }
 
 /** As `m:ss`. */
-export function formatDuration(totalSeconds: number): string {
+export function formatDuration(durationSeconds: number): string {
+  const totalSeconds = Math.round(durationSeconds);
   const seconds = String(totalSeconds % 60).padStart(2, '0');
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}
+
+export function formatExpression(expression: Expression): string {
+  return parenthesizeExpression(expression || '0').replace(/\d+/g, digits =>
+    groupDigits(Number(digits)),
+  );
 }

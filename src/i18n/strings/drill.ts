@@ -43,7 +43,7 @@ export const ja = {
     confirm: '確定',
     clear: 'すべて消す',
     backspace: '1文字消す',
-    enterDifference: '差額を入力',
+    difference: '差額を入力',
     operators: {'+': '足す', '−': '引く', '×': '掛ける', '÷': '割る'},
     errors: {
       divisionByZero: '0で割ることはできません',
@@ -112,7 +112,7 @@ export const en: typeof ja = {
     confirm: 'Enter',
     clear: 'Clear',
     backspace: 'Backspace',
-    enterDifference: 'Enter the difference',
+    difference: 'Enter the difference',
     operators: {'+': 'Plus', '−': 'Minus', '×': 'Times', '÷': 'Divided by'},
     errors: {
       divisionByZero: 'You cannot divide by zero',

@@ -22,7 +22,7 @@ export const ja = {
       '差し引きの金額は合っていますが、この問題では借方と貸方の両方に記入します。',
     normalSide:
       '{{account}}は、増えるときは{{increaseSide}}、減るときや取り消すときは{{decreaseSide}}に記入します。',
-    misplacedAmount: '{{amount}}は{{account}}の金額です。',
+    misplacedAmount: '{{amount}}は、{{side}}の{{account}}に入る金額です。',
   },
   explanationTitle: '解説',
   timeoutCorrect:
@@ -61,7 +61,7 @@ export const en: typeof ja = {
       'The net amount is right, but this question asks for the account on both sides.',
     normalSide:
       '{{account}} increases on the {{increaseSide}} side, and decreases or is reversed on the {{decreaseSide}} side.',
-    misplacedAmount: '{{amount}} is the amount of {{account}}.',
+    misplacedAmount: '{{amount}} belongs to {{account}} on the {{side}} side.',
   },
   explanationTitle: 'Explanation',
   timeoutCorrect:

@@ -1,0 +1,46 @@
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {COLUMN_STYLE} from '../theme/metrics';
+import {createStylesHook} from '../theme/styles';
+import {AppText} from './AppText';
+import {Row} from './Row';
+
+interface TabScreenProps extends PropsWithChildren {
+  readonly title: string;
+  readonly logo?: ReactNode;
+}
+
+/** A tab's screen, with the white title bar. */
+export function TabScreen({
+  title,
+  logo,
+  children,
+}: TabScreenProps): ReactElement {
+  const styles = useStyles();
+  const {top} = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.bar, {paddingTop: top}]}>
+        <Row style={styles.barContent}>
+          {logo}
+          <AppText role="heading" color="primary" isBold style={styles.title}>
+            {title}
+          </AppText>
+        </Row>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  screen: {flex: 1},
+  bar: {
+    backgroundColor: palette.card,
+    borderBottomColor: palette.border,
+    borderBottomWidth: 1,
+  },
+  barContent: {...COLUMN_STYLE, minHeight: 51, paddingHorizontal: 16},
+  title: {fontSize: 20, lineHeight: 28},
+}));

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {Row} from '../../../components/Row';
+import {hasCompleteLineOnEachSide} from '../../../domain/board';
+import {useAppSelector} from '../../../store/hooks';
+import {selectDraft, selectStats} from '../../../store/selectors';
+
+const HINTS = [
+  {name: 'tap', icon: 'gesture-tap'},
+  {name: 'switchSide', icon: 'swap-horizontal'},
+  {name: 'drag', icon: 'cursor-move'},
+] as const;
+
+/** Shows until the learner has filled a line on both sides for the first time. */
+export function FirstDrillHint(): ReactElement | null {
+  const {t} = useTranslation();
+  const isVisible = useAppSelector(
+    state =>
+      selectStats(state).totals.attempts === 0 &&
+      !hasCompleteLineOnEachSide(selectDraft(state)),
+  );
+  return isVisible ? (
+    <View testID="drill-hint" style={styles.hint}>
+      {HINTS.map(({name, icon}) => (
+        <Row key={name}>
+          <Icon name={icon} size={18} />
+          <AppText size="caption" color="secondary" style={styles.text}>
+            {t(`drill.hint.${name}`)}
+          </AppText>
+        </Row>
+      ))}
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  hint: {alignSelf: 'center', maxWidth: '100%', paddingTop: 4, gap: 6},
+  text: {flexShrink: 1},
+});

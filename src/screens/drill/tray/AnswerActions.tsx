@@ -1,0 +1,98 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '../../../components/AppButton';
+import {AppDialog} from '../../../components/AppDialog';
+import {AppText} from '../../../components/AppText';
+import {Row} from '../../../components/Row';
+import {hasCompleteLineOnEachSide} from '../../../domain/board';
+import {balanceChecked} from '../../../store/boardSlice';
+import {
+  findSubmitWarning,
+  type SubmitWarning,
+} from '../../../store/boardThunks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {confirmKeypad} from '../../../store/keypadThunks';
+import {selectDraft} from '../../../store/selectors';
+import {submitAnswer} from '../../../store/sessionThunks';
+import {formatYen} from '../../../utils/format';
+import {useSubmission} from '../useSubmission';
+
+function SubmitButton(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const submitBoard = useSubmission(submitAnswer);
+  const [warning, setWarning] = useState<SubmitWarning | null>(null);
+  // After a timeout whose write failed, even an empty board must be submittable.
+  const isEnabled = useAppSelector(
+    state =>
+      state.session.isExpired || hasCompleteLineOnEachSide(selectDraft(state)),
+  );
+
+  function requestSubmission(): void {
+    if (!dispatch(confirmKeypad())) {
+      return;
+    }
+    const nextWarning = dispatch(findSubmitWarning());
+    if (nextWarning) {
+      setWarning(nextWarning);
+    } else {
+      submitBoard();
+    }
+  }
+
+  function confirmSubmission(): void {
+    setWarning(null);
+    submitBoard();
+  }
+
+  return (
+    <>
+      <AppButton
+        testID="submit-answer"
+        flex={4}
+        title={t('drill.submit')}
+        disabled={!isEnabled}
+        onPress={requestSubmission}
+      />
+      {warning && (
+        <AppDialog
+          title={t('drill.warning.title')}
+          cancelTitle={t('drill.warning.cancel')}
+          onCancel={() => setWarning(null)}
+          confirmAction={{
+            title: t('drill.warning.confirm'),
+            onPress: confirmSubmission,
+          }}>
+          {warning.hasHalfFilledLine && (
+            <AppText isCentered>{t('drill.warning.halfFilled')}</AppText>
+          )}
+          {warning.difference > 0 && (
+            <AppText isCentered>
+              {t('drill.warning.unbalanced', {
+                difference: formatYen(warning.difference),
+              })}
+            </AppText>
+          )}
+        </AppDialog>
+      )}
+    </>
+  );
+}
+
+export function AnswerActions(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Row>
+      <AppButton
+        testID="check-balance"
+        variant="outline"
+        icon="scale-balance"
+        flex={3}
+        title={t('drill.checkBalance')}
+        onPress={() => dispatch(balanceChecked())}
+      />
+      <SubmitButton />
+    </Row>
+  );
+}

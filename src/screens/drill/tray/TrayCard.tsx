@@ -1,0 +1,67 @@
+import {memo, useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {countPlacements, getCardKind, type Card} from '../../../domain/board';
+import {tapCard} from '../../../store/boardThunks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectDraft} from '../../../store/selectors';
+import {createStylesHook} from '../../../theme/styles';
+import {CardFace, useCardStyles} from '../CardFace';
+import {formatCard} from '../cardText';
+import {DraggableCard} from '../drag/DraggableCard';
+
+interface TrayCardProps {
+  readonly card: Card;
+  readonly width: number;
+}
+
+export const TrayCard = memo(function TrayCardView({
+  card,
+  width,
+}: TrayCardProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const cardStyles = useCardStyles();
+  const dispatch = useAppDispatch();
+  const viewRef = useRef<View>(null);
+  const useCount = useAppSelector(state =>
+    countPlacements(selectDraft(state), card),
+  );
+  const kind = getCardKind(card);
+  const text = formatCard(card);
+  return (
+    <DraggableCard
+      card={card}
+      viewRef={viewRef}
+      testID={`${kind}-card-${card}`}
+      label={useCount > 0 ? t('drill.usedCard', {card: text, useCount}) : text}
+      style={[cardStyles.card, cardStyles[kind], {width}]}
+      onPress={() => dispatch(tapCard(card))}>
+      <CardFace card={card} width={width} />
+      {useCount > 0 && (
+        <View testID="use-count" style={styles.badge}>
+          <AppText
+            size="caption"
+            color="onFill"
+            isBold
+            allowFontScaling={false}>
+            {useCount}
+          </AppText>
+        </View>
+      )}
+    </DraggableCard>
+  );
+});
+
+const useStyles = createStylesHook(palette => ({
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -4,
+    width: 18,
+    alignItems: 'center',
+    borderRadius: 9,
+    backgroundColor: palette.primaryFill,
+  },
+}));

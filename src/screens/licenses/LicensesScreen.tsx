@@ -1,0 +1,8 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StackScreen} from '../../components/StackScreen';
+
+export function LicensesScreen(): ReactElement {
+  const {t} = useTranslation();
+  return <StackScreen title={t('common.appName')} />;
+}
