@@ -1,0 +1,24 @@
+import {format} from 'date-fns/format';
+import {enUS} from 'date-fns/locale/en-US';
+import {ja} from 'date-fns/locale/ja';
+
+const LOCALES = {en: enUS, ja};
+
+const PATTERNS = {
+  full: {en: 'MMM d, y', ja: 'y年M月d日'},
+  fullWithWeekday: {en: 'EEE, MMM d, y', ja: 'y年M月d日（E）'},
+  numeric: {en: 'M/d/y', ja: 'y/M/d'},
+  monthAndDay: {en: 'MMM d', ja: 'M/d'},
+  yearAndMonth: {en: 'MMMM y', ja: 'y年M月'},
+  weekday: {en: 'EEE', ja: 'E'},
+  time: {en: 'h:mm a', ja: 'H:mm'},
+};
+
+/** Formats `date` in the device's time zone. */
+export function formatDate(
+  date: Date,
+  language: keyof typeof LOCALES,
+  style: keyof typeof PATTERNS = 'full',
+): string {
+  return format(date, PATTERNS[style][language], {locale: LOCALES[language]});
+}
