@@ -9,12 +9,15 @@ import {Row} from './Row';
 interface TabScreenProps extends PropsWithChildren {
   readonly title: string;
   readonly logo?: ReactNode;
+  /** Shown at the end of the title bar. */
+  readonly accessory?: ReactNode;
 }
 
 /** A tab's screen, with the white title bar. */
 export function TabScreen({
   title,
   logo,
+  accessory,
   children,
 }: TabScreenProps): ReactElement {
   const styles = useStyles();
@@ -27,6 +30,7 @@ export function TabScreen({
           <AppText role="heading" color="primary" isBold style={styles.title}>
             {title}
           </AppText>
+          {accessory}
         </Row>
       </View>
       {children}
@@ -42,5 +46,5 @@ const useStyles = createStylesHook(palette => ({
     borderBottomWidth: 1,
   },
   barContent: {...COLUMN_STYLE, minHeight: 51, paddingHorizontal: 16},
-  title: {fontSize: 20, lineHeight: 28},
+  title: {flex: 1, fontSize: 20, lineHeight: 28},
 }));
