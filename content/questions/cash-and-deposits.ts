@@ -36,8 +36,9 @@ export default [
       現金: '口座から口座へ直接移しているので、手元の現金は増減しません。',
       貸付金:
         '銀行に預けたお金は、貸付金ではなく預金の種類ごとの勘定で記録します。',
+      小口現金:
+        '小口現金は少額の支払い用に担当者へ渡すお金で、口座間の預け替えには使いません。',
     },
-    fillerAccounts: ['小口現金'],
     explanation: [
       '預金は、種類ごとに別の勘定で記録します。',
       '預入先の当座預金と定期預金は資産の増加として借方に、引き出した普通預金は資産の減少として合計額を貸方に記入します。',
@@ -58,7 +59,7 @@ export default [
       shiftedFee: fee * 10,
       shiftedWithdrawal: transfer + fee * 10,
     }),
-    text: '当社の口座間で資金を移すため、こぐま銀行の当座預金からひつじ銀行の普通預金へ¥{transfer}を振り込んだ。これとは別に、振込手数料¥{fee}が振込元の口座から引き落とされた。勘定は口座ごとに設けている。',
+    text: 'こぐま銀行の当座預金からひつじ銀行の普通預金へ、当社の資金¥{transfer}を移した。これとは別に、振込手数料¥{fee}が振込元の口座から引き落とされた。',
     entry: {
       debit: {普通預金ひつじ銀行: 'transfer', 支払手数料: 'fee'},
       credit: {当座預金こぐま銀行: 'withdrawal'},
@@ -77,9 +78,9 @@ export default [
     ],
     accountDistractors: {
       普通預金こぐま銀行:
-        '振込元のこぐま銀行の口座は当座預金で、普通預金の口座はひつじ銀行にあります。',
+        '振込元はこぐま銀行の当座預金、振込先はひつじ銀行の普通預金なので、こぐま銀行の普通預金は増減しません。',
       当座預金ひつじ銀行:
-        '振込先のひつじ銀行の口座は普通預金で、当座預金の口座はこぐま銀行にあります。',
+        '振込元はこぐま銀行の当座預金、振込先はひつじ銀行の普通預金なので、ひつじ銀行の当座預金は増減しません。',
       受取手数料: {confusedWith: '支払手数料'},
     },
     explanation: [
@@ -153,8 +154,9 @@ export default [
       貸付金:
         '当座預金の貸方残高は銀行から借りている額であり、当社が貸している額ではありません。',
       現金: '帳簿上で残高を振り替えるだけなので、現金は増減しません。',
+      現金過不足:
+        '現金過不足は手元の現金が帳簿と合わないときの勘定で、当座預金の貸方残高には使いません。',
     },
-    fillerAccounts: ['現金過不足'],
     amountDistractors: {
       limit: '限度額は借りられる上限であり、実際に借りている額ではありません。',
       unusedLimit: '限度額のうちまだ使っていない部分は、負債になりません。',
@@ -162,7 +164,7 @@ export default [
         '限度額は借りられる上限にすぎないので、貸方残高には加えません。',
     },
     explanation: [
-      '当座預金の貸方残高¥{overdraft}は、預金を超えて支払い、銀行から借りている額です。',
+      '当座預金の貸方残高¥{overdraft}は、預金残高を超えて支払った分で、銀行からの借入れにあたります。',
       '当座預金を借方に記入して残高をゼロにし、同額を当座借越（負債の増加）として貸方に記入します。',
     ],
   }),
@@ -174,15 +176,15 @@ export default [
       banknotes: createRange(60_000, 240_000, 1_000),
       coins: createRange(1_200, 6_800, 100),
       shortage: createRange(1_100, 7_900, 100),
-      stamps: createRange(1_100, 4_400, 1_100),
+      stamps: createRange(1_100, 8_800, 1_100),
     },
     deriveValues: ({banknotes, coins, shortage, stamps}) => ({
       actualBalance: banknotes + coins,
       bookBalance: banknotes + coins + shortage,
       shortageWithoutCoins: shortage + coins,
-      shortageWithStamps: shortage - stamps,
+      shortageWithStamps: Math.abs(shortage - stamps),
     }),
-    text: '期中に金庫を調べたところ、紙幣¥{banknotes}、硬貨¥{coins}、郵便切手¥{stamps}（費用処理済み）があった。現金の帳簿残高は¥{bookBalance}であり、差額の原因を調査することにした。',
+    text: '期中、金庫に紙幣¥{banknotes}、硬貨¥{coins}、費用処理済みの郵便切手¥{stamps}があった。現金の帳簿残高¥{bookBalance}との差額は、原因を調査する。',
     entry: {debit: {現金過不足: 'shortage'}, credit: {現金: 'shortage'}},
     accountDistractors: {
       雑損: {confusedWith: '現金過不足'},
@@ -190,13 +192,15 @@ export default [
         '郵便切手はすでに費用として処理してあるので、あらためて通信費にはしません。',
       仮払金:
         '仮払金は支払った事実があるときの勘定で、原因不明の現金の不足には使いません。',
+      雑益: '雑益は決算でも原因がわからない過剰額の勘定で、期中に見つかった不足額には使いません。',
     },
-    fillerAccounts: ['雑益'],
     amountDistractors: {
       shortageWithStamps:
         '郵便切手を実際有高に含めた場合の差額ですが、切手は現金ではありません。',
       shortageWithoutCoins:
         '紙幣だけを帳簿残高と比べた差額で、硬貨¥{coins}が抜けています。',
+      stamps:
+        '郵便切手の金額ですが、記入するのは現金の実際有高と帳簿残高の差額です。',
       actualBalance: '実際有高そのものではなく、帳簿残高との差額を記入します。',
     },
     explanation: [
@@ -220,7 +224,7 @@ export default [
       lossWithoutCommission: shortage - phoneCharge,
       lossLessCommission: shortage - phoneCharge - commission,
     }),
-    text: '決算にあたり、現金過不足勘定の借方残高¥{shortage}を調べたところ、電話料金の支払い¥{phoneCharge}と手数料の受取り¥{commission}の記帳漏れが判明した。残額は原因不明のため、適切に処理した。',
+    text: '決算で現金過不足の借方残高¥{shortage}を整理した。電話料金¥{phoneCharge}の支払いと手数料¥{commission}の受取りが記帳漏れで、残額は原因不明である。',
     entry: {
       debit: {通信費: 'phoneCharge', 雑損: 'loss'},
       credit: {現金過不足: 'shortage', 受取手数料: 'commission'},
@@ -242,14 +246,14 @@ export default [
       },
     ],
     accountDistractors: {
-      雑益: {confusedWith: '雑損'},
+      雑益: '記帳漏れを反映した後も現金の不足が残るので、残額は雑益ではなく雑損です。',
       現金: '現金は不足を見つけたときに減らしてあるので、ここでは現金過不足の残高を消します。',
     },
     explanation: [
       '現金過不足は次期へ繰り越せない仮の勘定なので、借方残高の全額を貸方に記入して消します。',
-      '記帳漏れの電話料金は通信費（費用）として借方に、手数料は受取手数料（収益）として貸方に記入します。',
+      '記帳漏れの電話料金は通信費（費用の発生）として借方に、手数料は受取手数料（収益の発生）として貸方に記入します。',
       '{shortage} + {commission} − {phoneCharge} = {loss}',
-      '借方に生じるこの差額が原因不明の不足額で、雑損になります。',
+      'この残額は原因不明の不足額なので、雑損（費用の発生）として借方に記入します。',
     ],
   }),
 
@@ -267,7 +271,7 @@ export default [
       totalWithoutSundries: fares + stationery,
       remainderAsSundries: fund - fares - stationery,
     }),
-    text: '定額資金前渡制で¥{fund}を渡してある小口現金係から、バス・電車代¥{fares}、文房具代¥{stationery}、雑費¥{sundries}を支払ったと報告を受けた。資金の補給は翌週に行う。',
+    text: '¥{fund}を前渡ししてある小口現金係から、電車代¥{fares}、文房具代¥{stationery}、雑費¥{sundries}の支払報告を受けた。補給は翌週に行う。',
     entry: {
       debit: {旅費交通費: 'fares', 消耗品費: 'stationery', 雑費: 'sundries'},
       credit: {小口現金: 'total'},
@@ -295,7 +299,7 @@ export default [
     },
     explanation: [
       '小口現金からの支払いは、係から報告を受けたときに仕訳します。',
-      'バス・電車代は旅費交通費、文房具代は消耗品費とし、雑費とともに費用の発生として借方に記入します。',
+      '電車代は旅費交通費、文房具代は消耗品費とし、雑費とともに費用の発生として借方に記入します。',
       '{fares} + {stationery} + {sundries} = {total}',
       '補給はまだなので、この合計額を小口現金（資産の減少）として貸方に記入します。',
     ],

@@ -1,3 +1,4 @@
+import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -21,7 +22,7 @@ export default [
         principalLessInterest: principal - interest,
       };
     },
-    text: '当期に銀行から借り入れた¥{principal}（年利率{ratePercent}%、借入期間{dayCount}日）を、全期間の利息とともに普通預金口座から返済した。利息は1年を365日として日割りで計算する。',
+    text: '当期に借り入れた¥{principal}を、{dayCount}日分の利息（年利率{ratePercent}%、1年を365日とする日割計算）とともに普通預金口座から返済した。',
     entry: {
       debit: {借入金: 'principal', 支払利息: 'interest'},
       credit: {普通預金: 'payment'},
@@ -120,6 +121,7 @@ export default [
         interest,
         principalPlusInterest: principal + interest,
         principalLessInterest: principal - interest,
+        shiftedAmount: deriveDigitSlips(principal).shiftedAmount,
       };
     },
     text: '当社の取締役から運転資金¥{principal}を期間1年、年利率{ratePercent}%で借り入れ、普通預金口座に振込みを受けた。利息は返済時に支払う。',
@@ -138,6 +140,7 @@ export default [
         '返済時に支払う元金と利息の合計ですが、借入時に記入するのは元金だけです。',
       principalLessInterest:
         '利息は後払いなので、入金額からは差し引かれていません。',
+      shiftedAmount: DIGIT_SLIP_NOTES.shiftedAmount,
     },
     explanation: [
       '取締役などの役員から借りたお金は、銀行などからの借入れと区別し、役員借入金（負債の増加）として貸方に記入します。',

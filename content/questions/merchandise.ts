@@ -1,6 +1,9 @@
 import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
 import {createRange, defineQuestion} from '../template';
 
+const CARRIED_FORWARD_MERCHANDISE_NOTE =
+  '繰越商品は三分法の勘定で、販売のつど原価を振り替える方法では、在庫の増減を商品勘定に記入します。';
+
 export default [
   defineQuestion({
     id: 'merchandise-cash-sale',
@@ -14,8 +17,9 @@ export default [
       売掛金: {confusedWith: '現金'},
       普通預金: {confusedWith: '現金'},
       仕入: {confusedWith: '売上'},
+      買掛金:
+        '買掛金は仕入れた商品の代金を後で支払う義務なので、販売した側には生じません。',
     },
-    fillerAccounts: ['買掛金'],
     amountDistractors: DIGIT_SLIP_NOTES,
     explanation: [
       '商品を引き渡したときは、販売価格の¥{price}を売上（収益の発生）として貸方に記入します。',
@@ -67,8 +71,8 @@ export default [
     version: 1,
     parameters: {
       quantity: createRange(6, 24, 2),
-      unitCost: createRange(14_000, 36_000, 2_000),
-      unitMargin: createRange(9_000, 25_000, 2_000),
+      unitCost: createRange(16_000, 32_000, 2_000),
+      unitMargin: createRange(11_000, 27_000, 2_000),
     },
     deriveValues: ({quantity, unitCost, unitMargin}) => ({
       unitPrice: unitCost + unitMargin,
@@ -76,10 +80,7 @@ export default [
       retailValue: (unitCost + unitMargin) * quantity,
       margin: unitMargin * quantity,
     }),
-    constraints: {
-      isMarginBelowCost: ({margin, cost}) => margin < cost,
-    },
-    text: '家具販売業を営む当社は、販売用の机{quantity}台を1台あたり¥{unitCost}で購入し、代金は翌月末に支払うことにした。この机は1台¥{unitPrice}で販売する予定である。記帳は三分法による。',
+    text: '家具販売業の当社は、1台¥{unitPrice}で販売する予定の机{quantity}台を1台¥{unitCost}で購入し、代金は翌月末払いとした。記帳は三分法による。',
     entry: {debit: {仕入: 'cost'}, credit: {買掛金: 'cost'}},
     accountDistractors: {
       備品: {confusedWith: '仕入'},
@@ -104,8 +105,8 @@ export default [
     id: 'merchandise-purchase-return',
     version: 1,
     parameters: {
-      quantity: createRange(40, 120, 10),
-      returnedQuantity: createRange(3, 15),
+      quantity: createRange(20, 50, 5),
+      returnedQuantity: createRange(4, 18),
       unitCost: createRange(1_200, 4_800, 200),
     },
     deriveValues: ({quantity, returnedQuantity, unitCost}) => ({
@@ -113,7 +114,7 @@ export default [
       originalCost: unitCost * quantity,
       remainingCost: unitCost * (quantity - returnedQuantity),
     }),
-    text: '先日掛けで仕入れて記帳した商品{quantity}個（1個あたり¥{unitCost}）のうち、{returnedQuantity}個に傷が見つかったため仕入先に返品し、掛け代金から差し引いた。',
+    text: '先日掛けで仕入れて記帳した商品{quantity}個（1個¥{unitCost}）のうち、品違いの{returnedQuantity}個を返品し、掛け代金から差し引いた。',
     entry: {debit: {買掛金: 'returnedCost'}, credit: {仕入: 'returnedCost'}},
     accountDistractors: {
       売掛金: {confusedWith: '買掛金'},
@@ -148,6 +149,7 @@ export default [
       return {
         unitCost,
         returnedSales: unitPrice * quantity,
+        shiftedSales: deriveDigitSlips(unitPrice * quantity).shiftedAmount,
         returnedCost: unitCost * quantity,
         margin: (unitPrice - unitCost) * quantity,
       };
@@ -168,6 +170,8 @@ export default [
         '原価で計算した金額ですが、売上は売価で計上してあるので売価で取り消します。',
       margin:
         '利益の部分だけでなく、返品された商品の売価の全額を取り消します。',
+      shiftedSales:
+        '売価¥{unitPrice}に{quantity}個を掛けた金額と、桁が1つずれています。',
     },
     explanation: [
       '販売した商品が返品されたときは、その分の販売時の仕訳を売価で取り消します。',
@@ -188,7 +192,7 @@ export default [
       return {
         deposit,
         remainder: price - deposit,
-        pricePlusDeposit: price + deposit,
+        shiftedDeposit: deriveDigitSlips(deposit).shiftedAmount,
       };
     },
     text: '来月入荷する予定の商品¥{price}を注文し、代金の{depositPercent}%を手付金として普通預金口座から振り込んだ。',
@@ -203,8 +207,8 @@ export default [
       price:
         '注文した商品の総額ですが、記入するのは実際に支払った手付金だけです。',
       remainder: '手付金を除いた残額で、まだ支払っていない部分です。',
-      pricePlusDeposit:
-        '手付金は代金の一部なので、注文額に上乗せせず、支払った額だけを記入します。',
+      shiftedDeposit:
+        '代金¥{price}の{depositPercent}%にあたる金額と、桁が1つずれています。',
     },
     explanation: [
       '注文しただけでは仕入を計上せず、支払った手付金だけを記録します。',
@@ -307,7 +311,7 @@ export default [
       priceLessShipping: price - shipping,
       totalWithShippingTwice: price + shipping * 2,
     }),
-    text: '商品¥{price}に送料¥{shipping}を加えた合計額を売上とし、掛けで販売した。同時に商品を運送会社に引き渡し、送料¥{shipping}は費用に計上して翌月に支払うことにした。',
+    text: '商品¥{price}を掛けで販売し、送料¥{shipping}を加えた請求額を売上とした。運送会社へ翌月支払う送料¥{shipping}は、費用に計上した。',
     entry: {
       debit: {売掛金: 'total', 発送費: 'shipping'},
       credit: {売上: 'total', 未払金: 'shipping'},
@@ -327,7 +331,8 @@ export default [
     accountDistractors: {
       立替金:
         '送料を売上に含めて請求するので、運送会社への送料は立替えではなく当社の費用（発送費）です。',
-      買掛金: {confusedWith: '未払金'},
+      買掛金:
+        '運送会社に後で支払う送料は商品の仕入代金ではないので、買掛金ではなく未払金です。',
     },
     amountDistractors: {
       price:
@@ -358,7 +363,7 @@ export default [
         priceLessShiftedFee: price - fee / 10,
       };
     },
-    text: '商品を¥{price}で販売し、顧客は代金をクレジットカードで支払った。信販会社への手数料は販売代金の{feePercent}%で、入金額から差し引かれるため、販売時に計上した。',
+    text: '商品¥{price}をクレジット払いの条件で販売した。入金時に差し引かれる信販会社への手数料（販売代金の{feePercent}%）は、販売時に計上した。',
     entry: {
       debit: {クレジット売掛金: 'receivable', 支払手数料: 'fee'},
       credit: {売上: 'price'},
@@ -411,7 +416,7 @@ export default [
     constraints: {
       isPartlyPaidInCash: ({price, certificates}) => certificates < price,
     },
-    text: '商品を¥{price}で販売し、代金として商店街が発行した額面¥{faceValue}の商品券{certificateCount}枚を受け取り、残額は現金で受け取った。',
+    text: '商品を¥{price}で販売し、代金の一部は商店街発行の商品券{certificateCount}枚（1枚¥{faceValue}）で、残額は現金で受け取った。',
     entry: {
       debit: {受取商品券: 'certificates', 現金: 'cash'},
       credit: {売上: 'price'},
@@ -429,13 +434,14 @@ export default [
       },
     ],
     accountDistractors: {
-      前受金: {confusedWith: '受取商品券'},
+      前受金:
+        '前受金は商品を引き渡す前に代金を受け取ったときの勘定で、販売と同時の受取りには使いません。',
       売掛金:
-        '商品券の代金は顧客ではなく発行元に請求するので、売掛金と区別して受取商品券とします。',
+        '顧客に後で請求する代金はなく、発行元に換金を請求する商品券は、売掛金ではなく受取商品券とします。',
       仕入: {confusedWith: '売上'},
     },
     explanation: [
-      '他者が発行した商品券は、発行元に換金を請求できる権利なので、受取商品券（資産）で記録します。',
+      '自社以外が発行した商品券は、発行元に換金を請求できる権利なので、受取商品券（資産）で記録します。',
       '商品券 {faceValue} × {certificateCount}枚 = {certificates}',
       '現金 {price} − {certificates} = {cash}',
       'どちらも資産の増加として借方に、販売価格の全額を売上（収益の発生）として貸方に記入します。',
@@ -454,7 +460,7 @@ export default [
       receivablePlusFee: receivable + fee,
       receivableLessFeeTwice: receivable - fee * 2,
     }),
-    text: '先月掛けで販売した商品の代金¥{receivable}について、当社が負担する振込手数料¥{fee}を差し引いた残額が普通預金口座に入金された。手数料は費用として処理する。',
+    text: '先月掛けで販売した商品の代金¥{receivable}が、当社負担の振込手数料¥{fee}を差し引かれて普通預金口座に入金された。手数料は費用とする。',
     entry: {
       debit: {普通預金: 'netReceipt', 支払手数料: 'fee'},
       credit: {売掛金: 'receivable'},
@@ -489,8 +495,8 @@ export default [
     replaces: 'cash-and-deposits-check-received',
     parameters: {
       quantity: createRange(30, 150, 10),
-      unitCost: createRange(1_200, 3_600, 200),
-      unitMargin: createRange(500, 1_900, 200),
+      unitCost: createRange(1_200, 2_800, 200),
+      unitMargin: createRange(900, 2_100, 200),
     },
     deriveValues: ({quantity, unitCost, unitMargin}) => ({
       unitPrice: unitCost + unitMargin,
@@ -498,14 +504,11 @@ export default [
       retailValue: (unitCost + unitMargin) * quantity,
       margin: unitMargin * quantity,
     }),
-    constraints: {
-      isMarginBelowCost: ({margin, cost}) => margin < cost,
-    },
-    text: '商品{quantity}個を1個あたり¥{unitCost}で仕入れ、代金は掛けとした。予定売価は1個¥{unitPrice}である。当社は、販売のつど原価を売上原価勘定に振り替える方法で記帳している。',
+    text: '商品{quantity}個を1個¥{unitCost}（予定売価¥{unitPrice}）で仕入れ、代金は掛けとした。記帳は、販売のつど原価を売上原価勘定に振り替える方法による。',
     entry: {debit: {商品: 'cost'}, credit: {買掛金: 'cost'}},
     accountDistractors: {
-      仕入: {confusedWith: '商品'},
-      繰越商品: {confusedWith: '商品'},
+      仕入: '仕入は三分法の勘定で、販売のつど原価を振り替える方法では、仕入れた品物を商品（資産）に記入します。',
+      繰越商品: CARRIED_FORWARD_MERCHANDISE_NOTE,
       売上原価:
         '原価を売上原価に振り替えるのは販売したときで、仕入れた時点では商品（資産）のままです。',
       未払金: {confusedWith: '買掛金'},
@@ -541,7 +544,7 @@ export default [
         margin: (unitPrice - unitCost) * quantity,
       };
     },
-    text: '商品{quantity}個（1個あたり原価¥{unitCost}）を1個¥{unitPrice}で販売し、代金は現金で受け取った。当社は、販売のつど原価を売上原価勘定に振り替える方法で記帳している。',
+    text: '商品{quantity}個（原価は1個¥{unitCost}）を1個¥{unitPrice}で販売し、代金は現金で受け取った。記帳は、販売のつど原価を売上原価勘定に振り替える方法による。',
     entry: {
       debit: {現金: 'sales', 売上原価: 'cost'},
       credit: {売上: 'sales', 商品: 'cost'},
@@ -559,13 +562,13 @@ export default [
       },
     ],
     accountDistractors: {
-      仕入: {confusedWith: '売上原価'},
-      繰越商品: {confusedWith: '商品'},
+      仕入: '仕入は三分法の勘定で、この記帳方法では、販売した分の原価を商品から売上原価へ振り替えます。',
+      繰越商品: CARRIED_FORWARD_MERCHANDISE_NOTE,
     },
     explanation: [
       'まず売価で、現金（資産の増加）を借方に、売上（収益の発生）を貸方に記入します。',
       '{unitPrice} × {quantity}個 = {sales}',
-      '売上原価対立法では同時に、引き渡した分の原価を売上原価（費用の発生）として借方に、商品（資産の減少）として貸方に記入します。',
+      'この記帳方法（売上原価対立法）では同時に、引き渡した分の原価を売上原価（費用の発生）として借方に、商品（資産の減少）として貸方に記入します。',
       '{unitCost} × {quantity}個 = {cost}',
     ],
   }),

@@ -20,7 +20,7 @@ export default [
         pricePlusFaceValue: price + faceValue,
       };
     },
-    text: '原価¥{cost}の商品を¥{price}で販売し、代金のうち¥{faceValue}は得意先が振り出した約束手形で受け取り、残額は掛けとした。記帳は三分法による。',
+    text: '原価¥{cost}の商品を¥{price}で販売し、代金のうち¥{faceValue}は得意先振出しの約束手形で受け取り、残額は掛けとした。記帳は三分法による。',
     entry: {
       debit: {受取手形: 'faceValue', 売掛金: 'receivable'},
       credit: {売上: 'price'},
@@ -92,7 +92,7 @@ export default [
         principalPlusInterest: principal + interest,
       };
     },
-    text: '約束手形を振り出して銀行から¥{principal}を借り入れ、利息を差し引かれた残額が当座預金口座に入金された。利息は年利率{ratePercent}%、期間{monthCount}か月の月割計算による。',
+    text: '約束手形を振り出して銀行から¥{principal}を借り入れ、{monthCount}か月分の利息（年利率{ratePercent}%、月割計算）を差し引かれた残額が当座預金口座に入金された。',
     entry: {
       debit: {当座預金: 'proceeds', 支払利息: 'interest'},
       credit: {手形借入金: 'principal'},
@@ -169,7 +169,7 @@ export default [
       payable: price - returnedCost,
       priceLessReturnTwice: price - returnedCost * 2,
     }),
-    text: '先月掛けで仕入れた商品¥{price}のうち、¥{returnedCost}は返品して記帳済みである。残りの代金について、取引銀行を通じて電子債権記録機関で発生記録を行った。',
+    text: '先月掛けで仕入れた商品¥{price}のうち、¥{returnedCost}は返品して記帳済みである。残りの代金について、電子債権記録機関で発生記録が行われた。',
     entry: {debit: {買掛金: 'payable'}, credit: {電子記録債務: 'payable'}},
     accountDistractors: {
       電子記録債権: {confusedWith: '電子記録債務'},
@@ -201,7 +201,8 @@ export default [
     text: '電子債権記録機関での発生記録にもとづいて計上していた仕入代金の債務¥{amount}が、支払期日に当座預金口座から引き落とされた。',
     entry: {debit: {電子記録債務: 'amount'}, credit: {当座預金: 'amount'}},
     accountDistractors: {
-      買掛金: {confusedWith: '電子記録債務'},
+      買掛金:
+        '買掛金は発生記録のときに電子記録債務へ振り替えてあるので、決済時には残っていません。',
       電子記録債権: {confusedWith: '電子記録債務'},
       普通預金: {confusedWith: '当座預金'},
       仕入: '仕入は商品を受け取ったときに計上済みなので、代金の決済時には計上しません。',
@@ -228,7 +229,8 @@ export default [
     text: '発生記録にもとづいて売掛金から振り替えていた債権¥{balance}のうち、¥{amount}が支払期日を迎え、普通預金口座に入金された。',
     entry: {debit: {普通預金: 'amount'}, credit: {電子記録債権: 'amount'}},
     accountDistractors: {
-      売掛金: {confusedWith: '電子記録債権'},
+      売掛金:
+        '売掛金は発生記録のときに電子記録債権へ振り替えてあるので、入金時には残っていません。',
       電子記録債務: {confusedWith: '電子記録債権'},
       当座預金: {confusedWith: '普通預金'},
       売上: '売上は商品を引き渡したときに計上済みなので、代金の回収時には計上しません。',

@@ -47,7 +47,7 @@ export default [
       isRefundRealistic: ({refund, advance}) =>
         refund >= 1_000 && refund <= advance / 4,
     },
-    text: '旅費概算額¥{advance}を渡していた従業員が出張から戻り、電車代¥{fares}と宿泊費{nightCount}泊分（1泊¥{nightlyRate}）の支払いを報告した。残額は現金で受け取った。',
+    text: '旅費概算額¥{advance}を渡していた従業員が帰社し、電車代¥{fares}と宿泊費{nightCount}泊分（1泊¥{nightlyRate}）の支払いを報告した。残額は現金で受け取った。',
     entry: {
       debit: {旅費交通費: 'expense', 現金: 'refund'},
       credit: {仮払金: 'advance'},
@@ -65,7 +65,8 @@ export default [
       },
     ],
     accountDistractors: {
-      仮受金: {confusedWith: '仮払金'},
+      仮受金:
+        '先に渡した概算額（仮払金）の精算なので、内容不明の入金を記録する仮受金は使いません。',
       前払金: {confusedWith: '仮払金'},
       未払金:
         '旅費は渡してあった概算額で足りているので、後で支払う金額はありません。',
@@ -136,7 +137,7 @@ export default [
     accountDistractors: {
       普通預金:
         '普通預金は入金があったときに増やしてあるので、内容が判明した時点では増減しません。',
-      売上: {confusedWith: '前受金'},
+      売上: '掛け代金の分は販売時に計上済みで、手付金の分は商品の引渡し前なので、どちらも売上にはしません。',
       仮払金: {confusedWith: '仮受金'},
     },
     explanation: [
