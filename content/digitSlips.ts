@@ -1,7 +1,7 @@
 /** The `amountDistractors` of a question in which nothing is calculated. */
 export const DIGIT_SLIP_NOTES = {
   shiftedAmount: '問題文の金額と桁が1つずれています。',
-  misreadAmount: '問題文の金額と桁数は同じですが、数字を読み違えています。',
+  misreadAmount: '問題文の金額と桁数は同じですが、先頭の数字が違います。',
 };
 
 /**
