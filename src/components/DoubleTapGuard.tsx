@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useLayoutEffect,
   useRef,
   useState,
@@ -36,17 +37,23 @@ export function DoubleTapGuard({
 
   useLayoutEffect(() => {
     const tap = lastTapRef.current;
+    lastTapRef.current = null;
     const origin = tap && containerRef.current?.getBoundingClientRect();
     if (!tap || !origin) {
       return;
     }
     setBlockerPosition({left: tap.pageX - origin.x, top: tap.pageY - origin.y});
-    const timerId = setTimeout(
-      () => setBlockerPosition(null),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timerId);
   }, [screenKey]);
+
+  useEffect(() => {
+    if (blockerPosition) {
+      const timerId = setTimeout(
+        () => setBlockerPosition(null),
+        DOUBLE_TAP_INTERVAL_MS,
+      );
+      return () => clearTimeout(timerId);
+    }
+  }, [blockerPosition]);
 
   function recordTap({nativeEvent}: {nativeEvent: TapPoint}): boolean {
     lastTapRef.current = {pageX: nativeEvent.pageX, pageY: nativeEvent.pageY};

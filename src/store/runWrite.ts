@@ -1,4 +1,4 @@
-import {noticeShown, type Notice} from './appSlice';
+import {noticeDismissed, noticeShown, type Notice} from './appSlice';
 import type {AppThunk} from './createAppStore';
 
 /**
@@ -10,9 +10,12 @@ export function runWrite<Result>(
   onWritten?: (result: Result) => void,
   failureKey: Notice['messageKey'] = 'saveFailed',
 ): AppThunk<Promise<boolean>> {
-  return dispatch =>
+  return (dispatch, getState) =>
     write.then(
       result => {
+        if (getState().app.notice?.messageKey === failureKey) {
+          dispatch(noticeDismissed());
+        }
         onWritten?.(result);
         return true;
       },

@@ -10,7 +10,7 @@ import {
 import type {StyleProp, View, ViewStyle} from 'react-native';
 import {
   GestureDetector,
-  Pressable,
+  Touchable,
   usePanGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
@@ -38,8 +38,7 @@ export function DraggableCard({
   slot,
   viewRef,
   label,
-  style,
-  ...pressableProps
+  ...touchableProps
 }: DraggableCardProps): ReactElement {
   const {pointer, startDrag, endDrag} = useDragController();
   // A ref keeps the gesture's configuration stable when the card changes.
@@ -77,12 +76,14 @@ export function DraggableCard({
   // React Native's own Pressable would fire an extra press after a mouse drag.
   return (
     <GestureDetector gesture={usePanGesture(gestureConfig)}>
-      <Pressable
-        {...pressableProps}
+      <Touchable
+        {...touchableProps}
         ref={viewRef}
         role="button"
         aria-label={label}
-        style={({pressed}) => [style, pressed && PRESSED_STYLE]}
+        accessible
+        activeOpacity={PRESSED_STYLE.opacity}
+        animationDuration={0}
       />
     </GestureDetector>
   );
