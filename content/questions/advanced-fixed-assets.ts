@@ -51,7 +51,7 @@ export default [
         priceLessAdvanceTwice: price - advance * 2,
       };
     },
-    text: '建設を依頼していた倉庫（請負金額¥{price}）が完成し、引渡しを受けた。請負金額の{advancePercent}%は着工時に支払って記帳済みであり、残額を当座預金口座から振り込んだ。',
+    text: '倉庫（請負金額¥{price}）が完成して引渡しを受け、着工時に支払って記帳した{advancePercent}%を除く残額を当座預金口座から振り込んだ。',
     entry: {
       debit: {建物: 'price'},
       credit: {建設仮勘定: 'advance', 当座預金: 'remainder'},
@@ -106,7 +106,7 @@ export default [
         cashPriceLessInterest: cashPrice - interest,
       };
     },
-    text: '事務用の複合機（現金購入価額¥{cashPrice}）を割賦で購入し、代金は翌月から毎月¥{installment}ずつ{installmentCount}回に分けて支払うことにした。利息相当額は区分し、資産の勘定で処理する。',
+    text: '事務用の複合機（現金購入価額¥{cashPrice}）を、翌月から毎月¥{installment}の{installmentCount}回払いで購入した。利息相当額は区分し、資産の勘定で処理する。',
     entry: {
       debit: {備品: 'cashPrice', 前払利息: 'interest'},
       credit: {未払金: 'total'},
@@ -124,7 +124,8 @@ export default [
       },
     ],
     accountDistractors: {
-      支払利息: {confusedWith: '前払利息'},
+      支払利息:
+        '利息相当額は資産の勘定で処理するので、費用の支払利息ではなく前払利息にします。',
       未払利息:
         '未払利息は経過した期間の利息を表す負債で、購入した時点では生じていません。',
       買掛金: {confusedWith: '未払金'},
@@ -154,7 +155,7 @@ export default [
       cost: grant + ownFunds,
       costPlusGrant: grant * 2 + ownFunds,
     }),
-    text: '先月受け取って収益に計上した国庫補助金¥{grant}に自己資金¥{ownFunds}を加えて機械を購入し、全額を普通預金口座から支払った。同時に、補助金の全額について直接控除方式で圧縮記帳を行った。購入と圧縮の仕訳は相殺しない。',
+    text: '受取時に記帳済みの国庫補助金¥{grant}と自己資金¥{ownFunds}で機械を購入して普通預金口座から支払い、補助金の全額を直接控除方式で圧縮記帳した。購入と圧縮の仕訳は相殺しない。',
     entry: {
       debit: {機械装置: 'cost', 固定資産圧縮損: 'grant'},
       credit: {普通預金: 'cost', 機械装置: 'grant'},
@@ -173,13 +174,13 @@ export default [
     ],
     accountDistractors: {
       国庫補助金受贈益:
-        '補助金は先月受け取ったときに収益に計上済みで、圧縮記帳でもその収益は取り消しません。',
+        '補助金は受け取ったときに収益に計上済みで、圧縮記帳でもその収益は取り消しません。',
       減価償却費:
         '補助金に相当する額の減額は、使用期間への原価の配分ではないので、固定資産圧縮損とします。',
       固定資産除却損:
         '固定資産除却損は使用をやめたときの損失で、圧縮記帳による減額には使いません。',
       未払金: '代金は全額を支払っているので、未払金は生じません。',
-      未収入金: '補助金は先月受取済みなので、これから受け取る額はありません。',
+      未収入金: '補助金は受取済みなので、これから受け取る額はありません。',
     },
     explanation: [
       'まず購入代金の全額を、機械装置（資産の増加）として借方に、普通預金（資産の減少）として貸方に記入します。',
@@ -214,7 +215,7 @@ export default [
         depreciationOnCost: applyRate(cost, schedule.revisedRate),
       };
     },
-    text: '年次決算で、備品（取得原価¥{cost}、期首の減価償却累計額¥{accumulatedDepreciation}）を200%定率法、間接法で償却した。耐用年数{usefulLife}年、償却率{rate}、改定償却率{revisedRate}、保証率{guaranteeRate}で、前期までは通常の償却率によっている。円未満は切り捨てる。',
+    text: '年次決算で、備品（取得原価¥{cost}、期首の減価償却累計額¥{accumulatedDepreciation}）を200%定率法、間接法で償却した。償却率{rate}、改定償却率{revisedRate}（前期まで未適用）、保証率{guaranteeRate}で、円未満は切り捨てる。',
     entry: {
       debit: {減価償却費: 'depreciation'},
       credit: {備品減価償却累計額: 'depreciation'},
@@ -226,8 +227,11 @@ export default [
         '償却したのは備品なので、累計額も備品の勘定に記入します。',
       固定資産除却損:
         '備品は引き続き使用するので、除却による損失は生じません。',
+      車両運搬具減価償却累計額:
+        '償却したのは車両ではなく備品なので、備品減価償却累計額に記入します。',
+      固定資産圧縮損:
+        '固定資産圧縮損は補助金などによる圧縮記帳の勘定で、毎期の償却には使いません。',
     },
-    fillerAccounts: ['車両運搬具減価償却累計額', '固定資産圧縮損'],
     amountDistractors: {
       unadjustedDepreciation:
         '通常の償却率による金額ですが、償却保証額¥{guaranteedAmount}を下回るので改定償却率に切り替えます。',
@@ -272,7 +276,7 @@ export default [
         lossWithExtraYear: bookValue - annualDepreciation - scrapValue,
       };
     },
-    text: '前期末までに{elapsedYears}年分を償却した備品（取得原価¥{cost}、耐用年数{usefulLife}年、残存価額ゼロ、定額法、間接法）を当期首に除却し、倉庫に保管した。処分価値は¥{scrapValue}と見積もられた。',
+    text: '前期末までに{elapsedYears}年分を償却した備品（取得原価¥{cost}、耐用年数{usefulLife}年、残存価額ゼロ、定額法、間接法）を期首に除却した。見積処分価値は¥{scrapValue}である。',
     entry: {
       debit: {
         備品減価償却累計額: 'accumulatedDepreciation',
@@ -348,7 +352,7 @@ export default [
         newCostLessBookValue: newCost - bookValue,
       };
     },
-    text: '期首に旧車両（取得原価¥{oldCost}、残存価額ゼロ、生産高比例法、間接法）を¥{tradeInValue}で下取りに出して新車両¥{newCost}を購入し、差額は翌月払いとした。旧車両の総走行可能距離は{totalDistance}km、前期末までの走行は{drivenDistance}kmである。新旧の車両は相殺しない。',
+    text: '期首に車両（取得原価¥{oldCost}、残存価額ゼロ、生産高比例法、間接法、総走行可能距離{totalDistance}kmのうち{drivenDistance}kmを走行）を¥{tradeInValue}で下取りに出し、新車¥{newCost}を購入して差額は翌月払いとした。新旧の車両は相殺しない。',
     entry: {
       debit: {
         車両運搬具: 'newCost',
@@ -378,7 +382,8 @@ export default [
     ],
     accountDistractors: {
       固定資産除却損: {confusedWith: '固定資産売却損'},
-      固定資産売却益: {confusedWith: '固定資産売却損'},
+      固定資産売却益:
+        '下取価額¥{tradeInValue}が帳簿価額¥{bookValue}を下回るので、差額は売却益ではなく売却損です。',
       買掛金: {confusedWith: '未払金'},
       減価償却費:
         '期首の買換えで当期の走行はないので、減価償却費は計上しません。',
@@ -392,7 +397,7 @@ export default [
       '旧車両は取得原価を貸方に、走行距離に応じた減価償却累計額を借方に記入し、下取価額が帳簿価額に満たない分を借方の固定資産売却損とします。',
       '累計額 {oldCost} × {drivenDistance}km ÷ {totalDistance}km = {accumulatedDepreciation}',
       '売却損 {oldCost} − {accumulatedDepreciation} − {tradeInValue} = {loss}',
-      '新車両は購入価額で借方に、下取価額を差し引いた残額は未払金（負債の増加）として貸方に記入します。',
+      '新車両は購入価額で車両運搬具（資産の増加）として借方に、下取価額を差し引いた残額は未払金（負債の増加）として貸方に記入します。',
       '未払金 {newCost} − {tradeInValue} = {payable}',
     ],
   }),
@@ -434,7 +439,7 @@ export default [
       isFullyInsured: ({insuredAmount, openingBookValue}) =>
         insuredAmount > openingBookValue,
     },
-    text: '{fireMonth}月末に倉庫（取得原価¥{cost}、期首の減価償却累計額¥{accumulatedDepreciation}）が全焼し、火災保険（契約額¥{insuredAmount}）の保険金を請求した。償却は定額法（耐用年数{usefulLife}年、残存価額ゼロ、間接法）で、当期分は月割りで計上する。決算は年1回、3月末である。',
+    text: '{fireMonth}月末に倉庫（取得原価¥{cost}、期首の減価償却累計額¥{accumulatedDepreciation}、耐用年数{usefulLife}年、残存価額ゼロ、定額法、間接法）が全焼し、火災保険金（契約額¥{insuredAmount}）を請求した。期首（4月1日）からの償却費は月割りで計上する。',
     entry: {
       debit: {
         建物減価償却累計額: 'accumulatedDepreciation',
@@ -463,7 +468,8 @@ export default [
       },
     ],
     accountDistractors: {
-      火災損失: {confusedWith: '未決算'},
+      火災損失:
+        '帳簿価額は保険の契約額の範囲内なので、保険金が確定するまで火災損失は計上しません。',
       未収入金: {confusedWith: '未決算'},
       保険差益:
         '保険差益は帳簿価額を上回る保険金が確定したときの収益で、請求しただけでは計上しません。',

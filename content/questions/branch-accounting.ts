@@ -26,7 +26,7 @@ export default [
     amountDistractors: DIGIT_SLIP_NOTES,
     explanation: [
       '本店集中計算制度では、支店どうしの取引を、それぞれの支店が本店と取引したものとして記帳します。',
-      '{payingBranch}支店は本店のために¥{amount}を支払ったと考え、本店を借方に、普通預金（資産の減少）を貸方に記入します。',
+      '{payingBranch}支店は本店のために¥{amount}を支払ったと考え、本店勘定を借方に、普通預金（資産の減少）を貸方に記入します。',
       '買掛金の減少は、{debtorBranch}支店が自店の帳簿に記入します。',
     ],
   }),
@@ -58,7 +58,7 @@ export default [
         profitWithReversedSign: operatingProfit - adjustment,
       };
     },
-    text: '決算で本支店の損益を合算するため、支店の純損益を本店の帳簿に計上した。支店の売上総利益は¥{grossProfit}、販売費及び一般管理費は¥{operatingExpenses}、{nonOperatingLabel}は¥{nonOperatingAmount}で、ほかに収益と費用はない。',
+    text: '本支店の損益を合算するため、本店は支店の純損益を計上した。支店の損益は、売上総利益¥{grossProfit}、販売費及び一般管理費¥{operatingExpenses}、{nonOperatingLabel}¥{nonOperatingAmount}だけである。',
     entry: {debit: {支店: 'profit'}, credit: {損益: 'profit'}},
     accountDistractors: {
       本店: {confusedWith: '支店'},

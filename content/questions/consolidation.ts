@@ -38,7 +38,7 @@ export default [
       isGoodwillBelowQuarterOfInvestment: ({goodwill, investment}) =>
         goodwill < investment / 4,
     },
-    text: 'S社の発行済株式の{parentPercent}%を¥{investment}で取得して支配を獲得し、連結上、投資と資本を相殺消去した。同日のS社の純資産は、資本金¥{capital}、資本剰余金¥{capitalSurplus}、利益剰余金¥{retainedEarnings}である。',
+    text: 'S社株式の{parentPercent}%を¥{investment}で取得し、支配獲得日の連結修正仕訳を行った。同日のS社の純資産は、資本金¥{capital}、資本剰余金¥{capitalSurplus}、利益剰余金¥{retainedEarnings}である。',
     entry: {
       debit: {
         資本金: 'capital',
@@ -115,7 +115,7 @@ export default [
         nonControllingShareOfCost: (cost * nonControllingPercent) / 100,
       };
     },
-    text: '親会社の期末商品のうち¥{inventory}は、子会社（親会社の持分{parentPercent}%）が当期に売上総利益率{marginPercent}%で販売したものである。連結修正仕訳のうち、この未実現利益の消去と非支配株主への配分だけを行った。税効果は考慮しない。',
+    text: '親会社の期末商品¥{inventory}は、{parentPercent}%所有の子会社が当期に売上総利益率{marginPercent}%で販売したものである。連結上、未実現利益の消去と非支配株主への配分だけを行った（税効果は考慮しない）。',
     entry: {
       debit: {
         売上原価: 'unrealizedProfit',
@@ -157,7 +157,7 @@ export default [
       '{inventory} × {marginPercent}% = {unrealizedProfit}',
       '子会社が販売した場合（アップストリーム）は子会社の利益が減るので、非支配株主にも持分に応じて負担させます。',
       '{unrealizedProfit} × {nonControllingPercent}% = {nonControllingShare}',
-      'この額だけ、非支配株主持分を借方で、非支配株主に帰属する当期純利益を貸方で減らします。',
+      '非支配株主に配分する利益が減るので、非支配株主持分（純資産の減少）を借方に、非支配株主に帰属する当期純利益を貸方に記入します。',
     ],
   }),
 ];

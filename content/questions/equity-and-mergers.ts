@@ -26,7 +26,7 @@ export default [
         halfNetProceeds: (proceeds - issuanceCost) / 2,
       };
     },
-    text: '会社の設立にあたり、発行可能株式総数{authorizedShareCount}株のうち{shareCount}株を1株¥{sharePrice}で発行し、全額が当座預金口座に払い込まれた。資本金は会社法が認める最低額とする。株式の発行費用¥{issuanceCost}は現金で支払った。',
+    text: '会社の設立時に発行可能株式総数{authorizedShareCount}株のうち{shareCount}株を1株¥{sharePrice}で発行し、払込金を当座預金とした。資本金は会社法が認める最低額とし、発行費用¥{issuanceCost}は現金で支払った。',
     entry: {
       debit: {当座預金: 'proceeds', 創立費: 'issuanceCost'},
       credit: {
@@ -91,7 +91,7 @@ export default [
         shiftedReserve: reserve / 10,
       };
     },
-    text: '増資の払込期日となり、受け取って別段預金としていた新株{shareCount}株分の申込証拠金（1株あたり¥{sharePrice}）を払込金に充て、その{capitalPercent}%を資本金とした。同時に、別段預金の全額を当座預金に預け替えた。',
+    text: '増資の払込期日に、新株{shareCount}株の申込証拠金（1株¥{sharePrice}）を払込金に充ててその{capitalPercent}%を資本金とし、証拠金と同額の別段預金を当座預金に預け替えた。',
     entry: {
       debit: {株式申込証拠金: 'proceeds', 当座預金: 'proceeds'},
       credit: {資本金: 'capital', 資本準備金: 'reserve', 別段預金: 'proceeds'},
@@ -163,7 +163,7 @@ export default [
       isReserveCapped: ({reserveShortfall, dividendTenth}) =>
         reserveShortfall < dividendTenth,
     },
-    text: '株主総会で、繰越利益剰余金を財源とする配当¥{dividend}、別途積立金¥{generalReserve}の積立て、会社法が定める額の準備金の積立てを決議した。決議前の資本金は¥{capital}、資本準備金は¥{capitalReserve}、利益準備金は¥{earningsReserve}である。',
+    text: '株主総会で、繰越利益剰余金からの配当¥{dividend}と、別途積立金¥{generalReserve}および会社法が定める準備金の積立てを決議した。決議前の資本金は¥{capital}、資本準備金は¥{capitalReserve}、利益準備金は¥{earningsReserve}である。',
     entry: {
       debit: {繰越利益剰余金: 'total'},
       credit: {
@@ -201,7 +201,8 @@ export default [
       '利益準備金は、配当の10分の1と、準備金の合計が資本金の4分の1に達するまでの不足額のうち、小さいほうを積み立てます。',
       '配当 {dividend} ÷ 10 = {dividendTenth}',
       '不足額 {capital} ÷ 4 − ({capitalReserve} + {earningsReserve}) = {reserveShortfall}',
-      '未払配当金（負債の増加）と、利益準備金¥{reserveShortfall}および別途積立金（純資産の増加）を貸方に記入し、その合計だけ借方で繰越利益剰余金を減らします。',
+      '不足額のほうが小さいので、積立額は¥{reserveShortfall}です。',
+      '貸方は未払配当金（負債の増加）、利益準備金と別途積立金（純資産の増加）で、その合計が借方の繰越利益剰余金（純資産の減少）です。',
       '{dividend} + {reserveShortfall} + {generalReserve} = {total}',
     ],
   }),
@@ -225,7 +226,7 @@ export default [
       earningsReserve: earningsReserveRelease + remainingEarningsReserve,
       totalRelease: capitalReserveRelease + earningsReserveRelease,
     }),
-    text: '資本準備金を¥{capitalReserve}から¥{remainingCapitalReserve}に、利益準備金を¥{earningsReserve}から¥{remainingEarningsReserve}に減らし、減少額をそれぞれ剰余金に振り替える株主総会の決議が、本日効力を生じた。',
+    text: '株主総会の決議により、資本準備金を¥{capitalReserve}から¥{remainingCapitalReserve}に、利益準備金を¥{earningsReserve}から¥{remainingEarningsReserve}に減らし、剰余金に振り替えた。',
     entry: {
       debit: {
         資本準備金: 'capitalReserveRelease',
@@ -307,7 +308,7 @@ export default [
       isGoodwillBelowThirdOfNetAssets: ({goodwill, netAssets}) =>
         goodwill < netAssets / 3,
     },
-    text: '他社を吸収合併し、対価として新株{shareCount}株（1株の時価¥{sharePrice}）を交付した。承継したのは売掛金¥{receivables}、土地（簿価¥{landBookValue}、時価¥{landFairValue}）、借入金¥{loans}で、土地以外の時価は簿価に等しい。対価は半額ずつ資本金と資本準備金とする。',
+    text: '他社を吸収合併し、売掛金（時価¥{receivables}）、土地（簿価¥{landBookValue}、時価¥{landFairValue}）、借入金（時価¥{loans}）を引き継いだ。対価は新株{shareCount}株（1株の時価¥{sharePrice}）で、半額ずつ資本金と資本準備金とする。',
     entry: {
       debit: {売掛金: 'receivables', 土地: 'landFairValue', のれん: 'goodwill'},
       credit: {

@@ -23,7 +23,7 @@ export default [
         payableLessLoss: (bookedRate - rateIncrease) * paidDollars,
       };
     },
-    text: '当期に輸入した商品の掛け代金{totalDollars}ドルのうち{paidDollars}ドルを、本日の為替相場で普通預金口座から支払った。為替相場は、輸入時が1ドル¥{bookedRate}、本日が1ドル¥{settlementRate}である。',
+    text: '当期に1ドル¥{bookedRate}で輸入した商品の掛け代金{totalDollars}ドルのうち{paidDollars}ドルを、本日の相場1ドル¥{settlementRate}で普通預金口座から支払った。',
     entry: {
       debit: {買掛金: 'payable', 為替差損益: 'loss'},
       credit: {普通預金: 'payment'},
@@ -45,7 +45,7 @@ export default [
       売掛金: {confusedWith: '買掛金'},
       未払金: {confusedWith: '買掛金'},
       支払手数料:
-        '支払額が増えたのは手数料ではなく相場の変動によるので、為替差損益で処理します。',
+        '支払額の増加は手数料ではなく相場の変動によるものなので、為替差損益で処理します。',
       当座預金: {confusedWith: '普通預金'},
     },
     explanation: [
@@ -88,14 +88,14 @@ export default [
           spotRate * hedgedDollars + forwardRate * unhedgedDollars,
       };
     },
-    text: '商品{totalDollars}ドルを掛けで輸出した。輸出時の直物相場は1ドル¥{spotRate}である。代金のうち{hedgedDollars}ドルには事前に1ドル¥{forwardRate}で為替予約を付しており、この部分は振当処理により予約相場で収益を計上する。',
+    text: '商品{totalDollars}ドルを掛けで輸出した（直物相場は1ドル¥{spotRate}）。うち{hedgedDollars}ドルは事前に1ドル¥{forwardRate}で為替予約を付しており、振当処理により予約相場で収益を計上する。',
     entry: {debit: {売掛金: 'sales'}, credit: {売上: 'sales'}},
     accountDistractors: {
       為替差損益:
         '予約した部分は売上も売掛金も予約相場で記録するので、為替差損益は生じません。',
       買掛金: {confusedWith: '売掛金'},
       未収入金: {confusedWith: '売掛金'},
-      仕入: {confusedWith: '売上'},
+      仕入: '輸出は商品の販売なので、仕入ではなく売上を計上します。',
       契約負債:
         '為替予約は決済の相場を決めておく契約で、代金を前受けしたわけではありません。',
       普通預金: '為替予約をしていても、代金が入金されるのは決済日です。',
@@ -144,11 +144,11 @@ export default [
       isForwardAboveBookedRate: ({forwardRate, bookedRate}) =>
         forwardRate > bookedRate,
     },
-    text: '当期に1ドル¥{bookedRate}で計上した買掛金{dollars}ドルについて、本日、1ドル¥{forwardRate}で為替予約を付した。本日の直物相場は1ドル¥{spotRate}である。振当処理を適用し、差額はすべて当期の損益とする。',
+    text: '当期に1ドル¥{bookedRate}で計上した買掛金{dollars}ドルに、1ドル¥{forwardRate}で為替予約を付した（直物相場は¥{spotRate}）。振当処理により、差額はすべて当期の損益とする。',
     entry: {debit: {為替差損益: 'loss'}, credit: {買掛金: 'loss'}},
     accountDistractors: {
       仕入: '取引の後に付した為替予約の差額は、仕入を修正せず為替差損益で処理します。',
-      売掛金: {confusedWith: '買掛金'},
+      売掛金: '為替予約を付したのは買掛金なので、売掛金は増減しません。',
       未払金: '予約によって増える支払額は、別の負債にせず買掛金に加えます。',
       普通預金:
         '為替予約は決済の相場を決めておく契約で、代金はまだ支払っていません。',
@@ -159,9 +159,9 @@ export default [
     },
     amountDistractors: {
       spotDifference:
-        '本日の直物相場で換算し直した場合の差額ですが、振当処理では予約相場を使います。',
+        '予約時の直物相場で換算し直した場合の差額ですが、振当処理では予約相場を使います。',
       forwardDifference:
-        '予約相場と本日の直物相場の差額ですが、予約相場と比べるのは計上時の相場です。',
+        '予約相場と予約時の直物相場の差額ですが、予約相場と比べるのは計上時の相場です。',
       hedgedPayable:
         '予約後の買掛金の総額ですが、記入するのは計上済みの額との差額だけです。',
     },

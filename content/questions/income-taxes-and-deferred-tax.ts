@@ -21,7 +21,7 @@ export default [
         receiptLessTax: netReceipt - taxOnReceipt,
       };
     },
-    text: '保有する株式の配当金について、{taxPercent}%の源泉所得税を差し引かれた残額¥{netReceipt}が普通預金口座に入金された。源泉所得税は、当期の法人税額から控除する予定である。',
+    text: '保有する株式の配当金から源泉所得税{taxPercent}%を差し引かれ、残額¥{netReceipt}が普通預金口座に入金された。この税額は当期の法人税額から控除する。',
     entry: {
       debit: {普通預金: 'netReceipt', 仮払法人税等: 'withholding'},
       credit: {受取配当金: 'dividend'},
@@ -40,7 +40,8 @@ export default [
     ],
     accountDistractors: {
       所得税預り金: {confusedWith: '仮払法人税等'},
-      未払法人税等: {confusedWith: '仮払法人税等'},
+      未払法人税等:
+        '源泉所得税は差し引かれた時点で負担済みなので、未払法人税等ではなく仮払法人税等に記入します。',
       租税公課:
         '法人税額から控除する源泉所得税は法人税の前払いにあたるので、租税公課にはしません。',
       有価証券利息: '債券の利息は有価証券利息、株式の配当は受取配当金です。',
@@ -65,7 +66,7 @@ export default [
       assessedTax: declaredTax + additionalTax,
       assessedPlusDeclaredTax: declaredTax * 2 + additionalTax,
     }),
-    text: '税務調査の結果、前期の法人税等を¥{assessedTax}に更正する通知を受けた。前期に計上した¥{declaredTax}は納付済みである。不足額は当期の費用とし、翌月に納付することにした。',
+    text: '前期の法人税等を¥{assessedTax}とする更正を受け、計上・納付済みの¥{declaredTax}との差額を当期の費用とした。差額は翌月に納付する。',
     entry: {
       debit: {追徴法人税等: 'additionalTax'},
       credit: {未払法人税等: 'additionalTax'},
@@ -73,7 +74,8 @@ export default [
     accountDistractors: {
       租税公課: {confusedWith: '追徴法人税等'},
       繰延税金負債: {confusedWith: '未払法人税等'},
-      仮払法人税等: {confusedWith: '未払法人税等'},
+      仮払法人税等:
+        '前期分の納付は処理済みで、不足額もまだ納めていないため、仮払法人税等は増減しません。',
       還付法人税等:
         '過年度の法人税等は、納めすぎて戻るなら還付法人税等、不足して追加で納めるなら追徴法人税等です。',
       法人税等調整額:
@@ -115,13 +117,14 @@ export default [
         excessAfterTax: excess - deferredTax,
       };
     },
-    text: '決算で記帳済みの貸倒引当金繰入¥{allowance}のうち、税法上の限度額¥{deductibleLimit}を超える額は損金に算入されないため、法定実効税率{taxPercent}%で税効果会計を適用した。期首に一時差異はない。',
+    text: '記帳済みの貸倒引当金繰入¥{allowance}について、税効果会計（実効税率{taxPercent}%）を適用した。損金算入限度額は¥{deductibleLimit}で、期首に一時差異はない。',
     entry: {
       debit: {繰延税金資産: 'deferredTax'},
       credit: {法人税等調整額: 'deferredTax'},
     },
     accountDistractors: {
-      繰延税金負債: {confusedWith: '繰延税金資産'},
+      繰延税金負債:
+        '限度額を超えた繰入額は将来の税金を減らすので、繰延税金負債ではなく繰延税金資産を計上します。',
       貸倒引当金: '損金に算入されなくても、会計上の貸倒引当金は修正しません。',
       貸倒引当金繰入:
         '繰入れは記帳済みで、損金に算入されない分も会計上は費用のままにします。',
@@ -134,7 +137,7 @@ export default [
     },
     amountDistractors: {
       excess:
-        '一時差異そのものの金額なので、これに法定実効税率{taxPercent}%を掛けます。',
+        '一時差異そのものの金額なので、これに実効税率{taxPercent}%を掛けます。',
       taxOnAllowance:
         '繰入額の全体に税率を掛けた金額ですが、一時差異は限度額を超えた部分だけです。',
       taxOnLimit:

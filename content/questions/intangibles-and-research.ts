@@ -15,7 +15,7 @@ export default [
       totalWithoutSalaries: materials + equipment,
       totalWithoutMaterials: salaries + equipment,
     }),
-    text: '新技術の研究に専従する従業員の給料¥{salaries}と、その実験用の消耗品代¥{materials}を普通預金口座から支払った。また、この研究にしか使えない測定機器¥{equipment}を購入し、代金は翌月払いとした。',
+    text: '新技術の研究員の給料¥{salaries}と実験用の消耗品代¥{materials}を普通預金口座から支払い、この研究にしか使えない機器¥{equipment}を翌月払いで購入した。',
     entry: {
       debit: {研究開発費: 'total'},
       credit: {普通預金: 'payment', 未払金: 'equipment'},
@@ -24,7 +24,7 @@ export default [
       {
         debit: {研究開発費: 'totalWithoutSalaries', 給料: 'salaries'},
         credit: {普通預金: 'payment', 未払金: 'equipment'},
-        note: '給料を別の科目に分けた場合の金額ですが、研究に専従する人の給料は研究開発費に含めます。',
+        note: '給料を別の科目に分けた場合の金額ですが、研究員の給料は研究開発費に含めます。',
       },
       {
         debit: {研究開発費: 'totalWithoutMaterials', 消耗品費: 'materials'},
@@ -70,7 +70,7 @@ export default [
       isMaintenanceBelowHalfOfCost: ({maintenance, cost}) =>
         maintenance < cost / 2,
     },
-    text: '制作を外注していた自社利用のシステムが完成し、使用を始めた。契約総額¥{contractPrice}は全額を支払って仮勘定に計上済みで、今後{maintenanceYears}年分の保守料（年額¥{annualMaintenance}）を含む。保守料は全額を長期の前払いとして処理する。',
+    text: '外注した自社利用のシステムが完成し、使用を始めた。全額を支払って仮勘定に計上済みの契約総額¥{contractPrice}には、今後{maintenanceYears}年分の保守料（年額¥{annualMaintenance}、すべて長期の前払いとする）が含まれる。',
     entry: {
       debit: {ソフトウェア: 'cost', 長期前払費用: 'maintenance'},
       credit: {ソフトウェア仮勘定: 'contractPrice'},

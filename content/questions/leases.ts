@@ -37,22 +37,44 @@ function createCommencementQuestion({
 }: LeaseQuestionOptions): QuestionTemplate {
   return defineQuestion({
     ...templateFields,
-    parameters: CAPITALIZED_LEASE_PARAMETERS,
-    deriveValues: ({leaseYears, annualPrincipal, annualInterest}) => ({
-      annualPayment: annualPrincipal + annualInterest,
-      principal: annualPrincipal * leaseYears,
-      totalInterest: annualInterest * leaseYears,
-      totalPayments: (annualPrincipal + annualInterest) * leaseYears,
-    }),
+    parameters: {
+      ...CAPITALIZED_LEASE_PARAMETERS,
+      isInterestIncluded: [true, false],
+    },
+    firstVariant: {isInterestIncluded: true},
+    deriveValues: ({
+      leaseYears,
+      annualPrincipal,
+      annualInterest,
+      isInterestIncluded,
+    }) => {
+      const annualPayment = annualPrincipal + annualInterest;
+      const principal = annualPrincipal * leaseYears;
+      const totalPayments = annualPayment * leaseYears;
+      return {
+        annualPayment,
+        principal,
+        totalPayments,
+        totalInterest: totalPayments - principal,
+        method: isInterestIncluded ? '利子込み法' : '利子抜き法',
+        otherMethod: isInterestIncluded ? '利子抜き法' : '利子込み法',
+        measurementBasis: isInterestIncluded
+          ? '利息相当額を含むリース料の総額'
+          : `利息相当額を含まない${principalLabel}`,
+        recognizedAmount: isInterestIncluded ? totalPayments : principal,
+        otherMethodAmount: isInterestIncluded ? principal : totalPayments,
+      };
+    },
     entry: {
-      debit: {[assetAccount]: 'totalPayments'},
-      credit: {[liabilityAccount]: 'totalPayments'},
+      debit: {[assetAccount]: 'recognizedAmount'},
+      credit: {[liabilityAccount]: 'recognizedAmount'},
     },
     accountDistractors: {
       支払リース料: {confusedWith: assetAccount},
       支払利息:
-        '利子込み法では利息相当額を区分しないので、支払利息は計上しません。',
-      前払利息: `利子込み法では、利息相当額を前払利息に分けず、${assetAccount}に含めます。`,
+        '利子込み法でも利子抜き法でも、リースを開始した日に支払利息は計上しません。',
+      未払利息:
+        '未払利息は経過した期間の利息を表す負債で、リースを開始した日には生じていません。',
       普通預金:
         'リース料は後払いなので、リースを開始した日には預金は減りません。',
       買掛金: `リース料を支払う義務は商品の仕入代金ではないので、${liabilityAccount}で記録します。`,
@@ -60,15 +82,18 @@ function createCommencementQuestion({
         '減価償却は使用した期間に応じて行うので、リースを開始した日には計上しません。',
     },
     amountDistractors: {
-      principal: `${principalLabel}で計上するのは利子抜き法で、利子込み法ではリース料の総額で計上します。`,
+      otherMethodAmount:
+        '{otherMethod}の金額ですが、{method}では{measurementBasis}で計上します。',
       annualPayment:
-        '1年分のリース料なので、リース期間（{leaseYears}年）を掛けます。',
+        '1年分のリース料ですが、計上するのは{measurementBasis}です。',
       totalInterest:
-        '利息相当額だけの金額ですが、利子込み法ではこれを区分せず、リース料の総額で計上します。',
+        '利息相当額だけの金額ですが、計上するのは{measurementBasis}です。',
     },
     explanation: [
-      '利子込み法では、利息相当額を含むリース料の総額で資産と負債を計上します。',
-      '{annualPayment} × {leaseYears}年 = {totalPayments}',
+      '{method}では、{measurementBasis}で資産と負債を計上します。',
+      '総額 {annualPayment} × {leaseYears}年 = {totalPayments}',
+      '利息相当額 {totalPayments} − {principal} = {totalInterest}',
+      '計上額 = {recognizedAmount}',
       `機械をリース期間にわたって使えるので${assetAccount}（資産の増加）を借方に、リース料を支払う義務を負うので${liabilityAccount}（負債の増加）を貸方に記入します。`,
     ],
   });
@@ -137,7 +162,7 @@ function createYearEndQuestion({
       '利息 ({annualPayment} × {leaseYears}年 − {principal}) ÷ {leaseYears}年 = {annualInterest}',
       '返済額 {annualPayment} − {annualInterest} = {annualPrincipal}',
       `支払額を普通預金（資産の減少）として貸方に記入し、借方は${liabilityAccount}（負債の減少）と支払利息（費用の発生）に分けます。`,
-      `資産は利息を除いた額で計上してあるので、その1年分を借方の減価償却費と貸方の${contraAccount}に記入します。`,
+      `資産は利息を除いた額で計上してあるので、その1年分の償却額を借方の減価償却費と貸方の${contraAccount}に記入します。`,
       '償却額 {principal} ÷ {leaseYears}年 = {annualPrincipal}',
     ],
   });
@@ -149,7 +174,7 @@ export default [
     id: 'leases-finance-commencement',
     version: 1,
     isRemovedIn2027: true,
-    text: '機械を借りるファイナンス・リース取引を本日開始した。リース期間は{leaseYears}年、リース料は年額¥{annualPayment}（後払い）、見積現金購入価額は¥{principal}であり、利子込み法で処理する。',
+    text: '機械を借りるファイナンス・リース（期間{leaseYears}年、年額¥{annualPayment}の後払い、見積現金購入価額¥{principal}）を開始し、{method}で処理した。',
   }),
 
   createYearEndQuestion({
@@ -157,7 +182,7 @@ export default [
     id: 'leases-finance-year-end',
     version: 1,
     isRemovedIn2027: true,
-    text: '当期首に利子抜き法で計上したファイナンス・リース（期間{leaseYears}年、見積現金購入価額¥{principal}）の年額リース料¥{annualPayment}を、決算日に普通預金口座から支払った。利息は定額法で配分する。あわせて、リース期間で減価償却（定額法、残存価額ゼロ、間接法）を行った。',
+    text: '期首に利子抜き法で計上したファイナンス・リース（期間{leaseYears}年、見積現金購入価額¥{principal}）の年額リース料¥{annualPayment}を決算日に普通預金口座から支払い、リース期間で減価償却（残存価額ゼロ、間接法）した。利息の配分と償却は定額法による。',
   }),
 
   defineQuestion({
@@ -173,9 +198,9 @@ export default [
       payment: monthlyPayment * paidMonths,
       annualPayment: monthlyPayment * 12,
       totalPayments: monthlyPayment * 12 * leaseYears,
-      paymentForOneYearTerm: monthlyPayment * leaseYears * paidMonths,
+      monthlyPaymentForOneYearTerm: monthlyPayment * leaseYears,
     }),
-    text: 'オペレーティング・リース取引で借りている車両（期間{leaseYears}年、リース料は総額¥{totalPayments}で毎月均等）について、当期の{paidMonths}か月分のリース料が普通預金口座から引き落とされた。',
+    text: '車両のオペレーティング・リース（期間{leaseYears}年、リース料は総額¥{totalPayments}で毎月均等）について、当期の{paidMonths}か月分が普通預金口座から引き落とされた。',
     entry: {debit: {支払リース料: 'payment'}, credit: {普通預金: 'payment'}},
     accountDistractors: {
       リース債務: {confusedWith: '支払リース料'},
@@ -193,8 +218,8 @@ export default [
         'リース期間全体の総額ですが、記入するのは今回の{paidMonths}か月分だけです。',
       annualPayment:
         '1年分のリース料ですが、引き落とされたのは{paidMonths}か月分です。',
-      paymentForOneYearTerm:
-        '総額を1年分とみなして月割りした金額ですが、総額は{leaseYears}年分です。',
+      monthlyPaymentForOneYearTerm:
+        '総額を12で割った金額ですが、{leaseYears}年分の総額から{paidMonths}か月分を求めます。',
     },
     explanation: [
       'オペレーティング・リース取引は通常の賃貸借として処理し、リース資産やリース債務を計上しません。',
@@ -208,7 +233,7 @@ export default [
     id: 'leases-right-of-use-commencement',
     version: 1,
     replaces: 'leases-finance-commencement',
-    text: '機械を借りるリース（期間{leaseYears}年、少額リースには該当しない）を本日開始した。リース料は年額¥{annualPayment}の後払いで、全期間のリース料の現在価値は¥{principal}である。利子込み法で処理する。',
+    text: '機械を借りるリース（期間{leaseYears}年、年額¥{annualPayment}の後払い、リース料の現在価値¥{principal}）を開始し、{method}で処理した。少額リースではない。',
   }),
 
   createYearEndQuestion({
@@ -216,7 +241,7 @@ export default [
     id: 'leases-right-of-use-year-end',
     version: 1,
     replaces: 'leases-finance-year-end',
-    text: '当期首に利子抜き法で計上したリース（期間{leaseYears}年、開始時のリース料の現在価値¥{principal}）の年額リース料¥{annualPayment}を、決算日に普通預金口座から支払った。利息は定額法で配分する。あわせて、リース期間で減価償却（定額法、残存価額ゼロ、間接法）を行った。',
+    text: '期首に利子抜き法で計上したリース（期間{leaseYears}年、開始時のリース料の現在価値¥{principal}）の年額リース料¥{annualPayment}を決算日に普通預金口座から支払い、リース期間で減価償却（残存価額ゼロ、間接法）した。利息の配分と償却は定額法による。',
   }),
 
   defineQuestion({
@@ -244,7 +269,7 @@ export default [
       hasEqualInstallments: ({leaseMonths, paidMonths}) =>
         leaseMonths % paidMonths === 0,
     },
-    text: '期間{leaseMonths}か月のリースで借りているパソコン{quantity}台（1台あたり月額¥{monthlyUnitPayment}）について、当期の{paidMonths}か月分のリース料を普通預金口座から支払った。短期リースの簡便な処理により、資産と負債は計上していない。',
+    text: '期間{leaseMonths}か月で借りたパソコン{quantity}台（1台あたり月額¥{monthlyUnitPayment}）の当期{paidMonths}か月分のリース料を普通預金口座から支払った。短期リースとして、資産と負債は計上していない。',
     entry: {debit: {支払リース料: 'payment'}, credit: {普通預金: 'payment'}},
     accountDistractors: {
       リース負債: {confusedWith: '支払リース料'},

@@ -25,7 +25,7 @@ export default [
     constraints: {
       isMostlyProvidedFor: ({expense, provision}) => expense < provision,
     },
-    text: '建物の改修工事が完了し、代金¥{payment}を普通預金口座から支払った。代金の{improvementPercent}%は耐震性を高める改良で、残りは定期修繕である。この修繕には、前期末に¥{provision}の引当金を設定している。',
+    text: '建物の改修が完了し、代金¥{payment}を普通預金口座から支払った。うち{improvementPercent}%は耐震性を高める改良で、残りは引当金¥{provision}を設定済みの定期修繕である。',
     entry: {
       debit: {建物: 'improvement', 修繕引当金: 'provision', 修繕費: 'expense'},
       credit: {普通預金: 'payment'},
@@ -80,7 +80,7 @@ export default [
         shiftedProvision: deriveDigitSlips(provision).shiftedAmount,
       };
     },
-    text: '決算にあたり、保証期間が終了した前期販売分の商品保証引当金の残高¥{balance}を戻し入れ、当期の保証付き売上高¥{sales}の{estimatePercent}%を新たに引き当てた。洗替法により、戻入れと繰入れの仕訳は相殺しない。',
+    text: '決算で、保証期間が終了した商品保証引当金の残高¥{balance}を洗替法で戻し入れ、当期の売上高¥{sales}の{estimatePercent}%を引き当てた。仕訳は相殺しない。',
     entry: {
       debit: {商品保証引当金: 'balance', 商品保証引当金繰入: 'provision'},
       credit: {商品保証引当金戻入: 'balance', 商品保証引当金: 'provision'},
@@ -135,7 +135,7 @@ export default [
         benefitLessShiftedWithholding: benefit - shiftedWithholding,
       };
     },
-    text: '従業員の退職にあたり、退職一時金¥{benefit}から源泉所得税¥{withholding}を差し引いた残額を普通預金口座から支払った。この退職金は、内部積立方式により全額を引当金に計上してある。',
+    text: '従業員の退職一時金¥{benefit}（全額を引当金に計上済み）から源泉所得税¥{withholding}を差し引き、残額を普通預金口座から支払った。',
     entry: {
       debit: {退職給付引当金: 'benefit'},
       credit: {所得税預り金: 'withholding', 普通預金: 'netPayment'},

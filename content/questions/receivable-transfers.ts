@@ -25,7 +25,7 @@ export default [
         proceedsAfterDiscountOnBalance: faceValue - discountOnBalance,
       };
     },
-    text: '商品の販売で生じた電子記録債権¥{balance}のうち¥{faceValue}を銀行で割り引いて譲渡記録を行い、割引料を除く残額が当座預金口座に入金された。割引率は年{ratePercent}%、割引日数は{dayCount}日で、1年を365日として日割計算する。',
+    text: '売上代金の電子記録債権¥{balance}のうち¥{faceValue}を銀行で割り引き、手取金を当座預金とした。割引率は年{ratePercent}%、割引日数は{dayCount}日（1年は365日）である。',
     entry: {
       debit: {当座預金: 'proceeds', 電子記録債権売却損: 'discount'},
       credit: {電子記録債権: 'faceValue'},
@@ -51,7 +51,8 @@ export default [
     accountDistractors: {
       支払利息: {confusedWith: '電子記録債権売却損'},
       電子記録債務: {confusedWith: '電子記録債権'},
-      売掛金: {confusedWith: '電子記録債権'},
+      売掛金:
+        '売掛金は発生記録のときに電子記録債権へ振替済みなので、割引きでは増減しません。',
       営業外電子記録債権: {confusedWith: '電子記録債権'},
       借入金:
         '割引きは借入れではなく債権の売却として扱うので、電子記録債権を減らします。',
@@ -86,7 +87,7 @@ export default [
         overstatedGain: priceIncrease + commission,
       };
     },
-    text: '食品卸売業を営む当社は、以前に購入代価¥{purchasePrice}と仲介手数料¥{commission}を支払って取得した土地を¥{salePrice}で売却し、代金の全額について電子記録債権の発生記録が行われた。',
+    text: '以前に代価¥{purchasePrice}と仲介手数料¥{commission}で取得した倉庫用地を¥{salePrice}で売却し、代金について電子記録債権の発生記録が行われた。',
     entry: {
       debit: {営業外電子記録債権: 'salePrice'},
       credit: {土地: 'bookValue', 固定資産売却益: 'gain'},
@@ -110,7 +111,8 @@ export default [
       未収入金:
         '売却代金には発生記録が行われているので、未収入金ではなく営業外電子記録債権にします。',
       固定資産売却損: {confusedWith: '固定資産売却益'},
-      支払手数料: {confusedWith: '土地'},
+      支払手数料:
+        '仲介手数料は取得時に土地の原価に含めてあるので、支払手数料にはしません。',
     },
     explanation: [
       '商品以外の売却で生じた電子記録債権は、営業外電子記録債権（資産の増加）として借方に記入します。',
@@ -126,16 +128,18 @@ export default [
     isRemovedIn2027: true,
     parameters: {faceValue: createRange(150_000, 890_000, 10_000)},
     deriveValues: ({faceValue}) => deriveDigitSlips(faceValue),
-    text: '先月仕入れた商品の掛け代金を支払うため、商品の販売代金として受け取っていた得意先振出しの約束手形¥{faceValue}を、仕入先に裏書譲渡した。',
+    text: '先月仕入れた商品の掛け代金を支払うため、売上代金として受け取っていた得意先振出しの約束手形¥{faceValue}を裏書譲渡した。',
     entry: {debit: {買掛金: 'faceValue'}, credit: {受取手形: 'faceValue'}},
     accountDistractors: {
-      支払手形: {confusedWith: '受取手形'},
+      支払手形:
+        '当社が手形を振り出したのではなく、保有する手形を譲渡したので、受取手形を減らします。',
       営業外受取手形:
         '商品の販売代金として受け取った手形は、営業外受取手形ではなく受取手形に記録してあります。',
       手形売却損:
         '手形売却損は銀行で割り引いたときの割引料で、額面どおり支払いに充てる裏書譲渡では生じません。',
       仕入: '仕入は商品を受け取った先月に計上済みなので、代金の支払時には計上しません。',
-      売掛金: {confusedWith: '買掛金'},
+      売掛金:
+        '売上代金は手形で受取済みで、今回決済するのは仕入代金の買掛金です。',
       未払金: {confusedWith: '買掛金'},
     },
     amountDistractors: DIGIT_SLIP_NOTES,
@@ -162,7 +166,7 @@ export default [
         claimWithShiftedCosts: faceValue + shiftedCosts,
       };
     },
-    text: '商品代金として得意先から裏書譲渡され、保有していた約束手形¥{faceValue}が不渡りとなった。償還請求の諸費用¥{claimCosts}を現金で支払い、手形代金とともに得意先に請求した。',
+    text: '売上代金として裏書譲渡され、保有していた約束手形¥{faceValue}が不渡りとなった。償還請求の諸費用¥{claimCosts}を現金で支払い、手形代金とともに得意先に請求した。',
     entry: {
       debit: {不渡手形: 'claim'},
       credit: {受取手形: 'faceValue', 現金: 'claimCosts'},
@@ -185,9 +189,11 @@ export default [
         '償還を請求している段階では貸倒れではないので、貸倒引当金は取り崩しません。',
       支払手数料:
         '償還請求の諸費用は得意先に請求できるので、当社の費用にせず不渡手形に含めます。',
-      支払手形: {confusedWith: '受取手形'},
+      支払手形:
+        '不渡りとなったのは当社が振り出した手形ではなく、保有していた受取手形です。',
+      手形売却損:
+        '手形を銀行で割り引いたわけではないので、手形売却損は生じません。',
     },
-    fillerAccounts: ['手形売却損'],
     explanation: [
       '不渡りとなった手形の請求権は通常の手形と区別し、償還請求の諸費用も含めて不渡手形（資産の増加）として借方に記入します。',
       '{faceValue} + {claimCosts} = {claim}',
@@ -207,7 +213,7 @@ export default [
       remainder: balance - payable,
       shiftedAmount: deriveDigitSlips(payable).shiftedAmount,
     }),
-    text: '先月仕入れた商品の掛け代金¥{payable}を支払うため、商品の販売で生じた電子記録債権¥{balance}を分割し、掛け代金と同額を仕入先に譲渡する記録を行った。',
+    text: '先月仕入れた商品の掛け代金¥{payable}を支払うため、売上代金の電子記録債権¥{balance}から同額を分割し、譲渡記録を行った。',
     entry: {debit: {買掛金: 'payable'}, credit: {電子記録債権: 'payable'}},
     accountDistractors: {
       電子記録債務:
@@ -216,7 +222,8 @@ export default [
       電子記録債権売却損:
         '譲渡した債権と同額の買掛金が減るので、売却損は生じません。',
       仕入: '仕入は商品を受け取った先月に計上済みなので、代金の支払時には計上しません。',
-      売掛金: {confusedWith: '電子記録債権'},
+      売掛金:
+        '売掛金は電子記録債権へ振替済みで、今回決済するのは仕入代金の買掛金です。',
       未払金: {confusedWith: '買掛金'},
     },
     amountDistractors: {
@@ -243,16 +250,17 @@ export default [
     deriveValues: ({balance, receivable, discountPercent}) => {
       const loss = (receivable * discountPercent) / 100;
       const lossOnBalance = (balance * discountPercent) / 100;
+      const {shiftedAmount: shiftedLoss} = deriveDigitSlips(loss);
       return {
         loss,
         proceeds: receivable - loss,
         lossOnBalance,
         proceedsOnBalance: balance - lossOnBalance,
-        shiftedLoss: loss / 10,
-        proceedsAfterShiftedLoss: receivable - loss / 10,
+        shiftedLoss,
+        proceedsAfterShiftedLoss: receivable - shiftedLoss,
       };
     },
-    text: '売掛金¥{balance}のうち¥{receivable}を、買戻しの義務がない条件でファクタリング会社に売却した。売却した債権額からその{discountPercent}%を差し引いた代金が、普通預金口座に入金された。',
+    text: '売掛金¥{balance}のうち¥{receivable}を買戻し義務なしで売却し、その{discountPercent}%を差し引かれた残額が普通預金口座に入金された。',
     entry: {
       debit: {普通預金: 'proceeds', 売掛債権売却損: 'loss'},
       credit: {売掛金: 'receivable'},
@@ -269,7 +277,7 @@ export default [
           売掛債権売却損: 'shiftedLoss',
         },
         credit: {売掛金: 'receivable'},
-        note: '差し引かれる{discountPercent}%の額を、1桁少なく計算した場合の金額です。',
+        note: '差し引かれる{discountPercent}%を求めるときに、桁を1つ間違えた場合の金額です。',
       },
     ],
     accountDistractors: {

@@ -9,7 +9,7 @@ export default [
       purchasedQuantity: createRange(100, 300, 10),
       soldQuantity: createRange(60, 240, 10),
       openingUnitCost: createRange(1_200, 2_400, 100),
-      unitCostIncrease: createRange(100, 300, 50),
+      unitCostChange: [-300, -200, -150, -100, 100, 150, 200, 300],
       unitPrice: createRange(3_000, 4_200, 100),
     },
     deriveValues: ({
@@ -17,10 +17,10 @@ export default [
       purchasedQuantity,
       soldQuantity,
       openingUnitCost,
-      unitCostIncrease,
+      unitCostChange,
       unitPrice,
     }) => {
-      const purchaseUnitCost = openingUnitCost + unitCostIncrease;
+      const purchaseUnitCost = openingUnitCost + unitCostChange;
       const openingCost = openingUnitCost * openingQuantity;
       const totalCost = openingCost + purchaseUnitCost * purchasedQuantity;
       const totalQuantity = openingQuantity + purchasedQuantity;
@@ -45,7 +45,7 @@ export default [
       hasRemainingInventory: ({soldQuantity, totalQuantity}) =>
         soldQuantity < totalQuantity,
     },
-    text: '前月繰越{openingQuantity}個（単価¥{openingUnitCost}）と当月に仕入済みの{purchasedQuantity}個（単価¥{purchaseUnitCost}）の商品のうち、{soldQuantity}個を1個¥{unitPrice}で掛け販売した。払出単価は移動平均法で求め、販売のつど原価を売上原価勘定に振り替えている。',
+    text: '前月繰越{openingQuantity}個（単価¥{openingUnitCost}）と当月仕入{purchasedQuantity}個（単価¥{purchaseUnitCost}）の商品から、{soldQuantity}個を単価¥{unitPrice}で掛け販売した。原価は移動平均法で求め、販売のつど売上原価勘定に振り替える。',
     entry: {
       debit: {売掛金: 'sales', 売上原価: 'cost'},
       credit: {売上: 'sales', 商品: 'cost'},
@@ -63,8 +63,9 @@ export default [
       },
     ],
     accountDistractors: {
-      仕入: {confusedWith: '売上原価'},
-      繰越商品: {confusedWith: '商品'},
+      仕入: '販売のつど売上原価に振り替える方法では、仕入れた商品を商品勘定に記録するので、仕入勘定は使いません。',
+      繰越商品:
+        '繰越商品は三分法の勘定で、販売のつど売上原価に振り替える方法では商品勘定を減らします。',
       未収入金: {confusedWith: '売掛金'},
       役務原価: 'サービスの原価は役務原価、販売した商品の原価は売上原価です。',
     },
@@ -107,7 +108,7 @@ export default [
         understatedTotal: understatedShrinkage + writeDown,
       };
     },
-    text: '期末商品は帳簿数量{bookQuantity}個、実地数量{actualQuantity}個、1個あたり原価¥{unitCost}、正味売却価額¥{netRealizableValue}であり、減耗と評価損を計上した。三分法による帳簿棚卸高の振替えは済んでおり、減耗と評価損は売上原価に振り替えない。',
+    text: '期末商品（帳簿{bookQuantity}個、実地{actualQuantity}個、1個の原価¥{unitCost}、正味売却価額¥{netRealizableValue}）の減耗と評価損を計上した。帳簿棚卸高は三分法で振替済みで、減耗と評価損は売上原価に振り替えない。',
     entry: {
       debit: {棚卸減耗損: 'shrinkage', 商品評価損: 'writeDown'},
       credit: {繰越商品: 'total'},
@@ -130,8 +131,9 @@ export default [
       仕入: '帳簿棚卸高は仕入から繰越商品へ振替済みなので、減らすのは繰越商品です。',
       売上原価:
         '売上原価には振り替えないので、減耗と評価損はそれぞれの勘定に記入します。',
+      仕掛品:
+        '仕掛品は未完成の製品やサービスの原価で、期末の商品は繰越商品に記録してあります。',
     },
-    fillerAccounts: ['仕掛品'],
     explanation: [
       '先に数量の不足分を原価で計算し、次に残っている商品の値下がり分を計算します。',
       '減耗 {unitCost} × ({bookQuantity}個 − {actualQuantity}個) = {shrinkage}',
@@ -164,7 +166,7 @@ export default [
         receivableWithoutTax: price - fee,
       };
     },
-    text: '商品¥{price}（税抜）をクレジット払いの条件で販売した。消費税は{taxPercent}%で、税抜方式により記帳する。信販会社への手数料（非課税）は税抜価格の{feePercent}%で、販売時に計上して債権額から差し引いた。',
+    text: '商品¥{price}（税抜）をクレジット払いで販売し、税抜価格の{feePercent}%の手数料（非課税）を計上して債権額から差し引いた。消費税は{taxPercent}%で、税抜方式による。',
     entry: {
       debit: {クレジット売掛金: 'receivable', 支払手数料: 'fee'},
       credit: {売上: 'price', 仮受消費税: 'tax'},
@@ -209,35 +211,32 @@ export default [
     id: 'revenue-and-inventory-contract-asset',
     version: 1,
     parameters: {
-      priceA: createRange(120_000, 780_000, 20_000),
-      priceB: createRange(120_000, 780_000, 20_000),
+      deliveredPrice: createRange(120_000, 780_000, 20_000),
+      undeliveredPrice: createRange(120_000, 780_000, 20_000),
       deliveredItem: ['A', 'B'],
     },
     firstVariant: {deliveredItem: 'A'},
-    deriveValues: ({priceA, priceB, deliveredItem}) => {
-      const total = priceA + priceB;
-      const deliveredPrice = deliveredItem === 'A' ? priceA : priceB;
-      return {
-        total,
-        deliveredPrice,
-        undeliveredPrice: total - deliveredPrice,
-        averagePrice: total / 2,
-      };
-    },
-    text: '商品Aを¥{priceA}、商品Bを¥{priceB}で販売する契約を結び、本日、商品{deliveredItem}だけを引き渡した。代金は両方を引き渡すまで請求できない。各商品の引渡しは独立した履行義務である。',
+    deriveValues: ({deliveredPrice, undeliveredPrice, deliveredItem}) => ({
+      undeliveredItem: deliveredItem === 'A' ? 'B' : 'A',
+      total: deliveredPrice + undeliveredPrice,
+      averagePrice: (deliveredPrice + undeliveredPrice) / 2,
+    }),
+    text: '商品AとBを総額¥{total}（うち{undeliveredItem}は¥{undeliveredPrice}）で販売する契約を結び、{deliveredItem}だけを引き渡した。AとBは別の履行義務で、代金は両方を引き渡すまで請求できない。',
     entry: {
       debit: {契約資産: 'deliveredPrice'},
       credit: {売上: 'deliveredPrice'},
     },
     accountDistractors: {
-      売掛金: {confusedWith: '契約資産'},
+      売掛金:
+        '商品{undeliveredItem}を引き渡すまでは代金を請求できないので、売掛金ではなく契約資産にします。',
       契約負債: {confusedWith: '契約資産'},
       未収入金:
         '未収入金は商品以外の売却代金に使う勘定で、まだ請求できない商品の対価は契約資産です。',
       役務収益: {confusedWith: '売上'},
-      仕入: {confusedWith: '売上'},
+      仕入: '当社は商品を販売する側なので、仕入は計上しません。',
+      返金負債:
+        'リベートなどで代金を返す約束はないので、返金負債は生じません。',
     },
-    fillerAccounts: ['返金負債'],
     amountDistractors: {
       total:
         '契約の総額ですが、収益にするのは引き渡した商品{deliveredItem}の分だけです。',
@@ -275,7 +274,7 @@ export default [
         receivablePlusRebate: receivable + rebate,
       };
     },
-    text: '新規の得意先に商品{quantity}個を1個¥{unitPrice}で掛け販売した。今月の販売数量が{thresholdQuantity}個に達すれば、その全数について1個あたり¥{unitRebate}のリベートを翌月に支払う契約であり、この条件は達成される可能性が高い。',
+    text: '新規の得意先に商品{quantity}個を1個¥{unitPrice}で掛け販売した。月間{thresholdQuantity}個に達すれば全数に1個¥{unitRebate}のリベートを支払う契約で、達成の可能性は高い。',
     entry: {
       debit: {売掛金: 'receivable'},
       credit: {売上: 'sales', 返金負債: 'rebate'},
@@ -294,7 +293,8 @@ export default [
     ],
     accountDistractors: {
       契約負債: {confusedWith: '返金負債'},
-      契約資産: {confusedWith: '売掛金'},
+      契約資産:
+        '商品を引き渡して代金の全額を請求できるので、契約資産ではなく売掛金にします。',
       未払金:
         'リベートの支払いはまだ確定していないので、見込みの段階では返金負債にします。',
       仕入割戻: '仕入割戻は、リベートを受け取る買い手の側で使う勘定です。',
@@ -323,7 +323,7 @@ export default [
       margin: revenue - accumulatedCost - subcontractingCost,
       costLessSubcontracting: accumulatedCost - subcontractingCost,
     }),
-    text: '調査会社である当社は、代金¥{revenue}を全額前受けしていた市場調査を完了し、収益と原価を計上した。原価は、仕掛品に集計済みの¥{accumulatedCost}と、追加で生じた未記帳の外注費¥{subcontractingCost}（翌月払い）である。',
+    text: '代金¥{revenue}を全額前受けしていた調査業務を完了し、収益と原価を計上した。原価は仕掛品¥{accumulatedCost}と、未記帳の外注費¥{subcontractingCost}（掛け）である。',
     entry: {
       debit: {契約負債: 'revenue', 役務原価: 'totalCost'},
       credit: {

@@ -74,7 +74,7 @@ export default [
     constraints: {
       isCostBelowFaceValue: ({cost, faceValue}) => cost < faceValue,
     },
-    text: '{tradeMonth}月{tradeDay}日、満期まで保有する目的で社債（額面総額¥{faceValue}、年利率{ratePercent}%）を額面¥100につき¥{unitPriceText}で購入し、手数料¥{commission}と端数利息を加えて普通預金から支払った。端数利息は、前回の利払日（{lastCouponMonth}月末日）の翌日から購入当日までを1年365日で日割計算する。',
+    text: '{tradeMonth}月{tradeDay}日、満期まで保有する社債（額面¥{faceValue}、年利率{ratePercent}%）を額面¥100につき¥{unitPriceText}で購入し、手数料¥{commission}、端数利息（{lastCouponMonth}月末の利払日の翌日から本日まで、1年365日の日割り）とともに普通預金口座から支払った。',
     entry: {
       debit: {満期保有目的債券: 'cost', 有価証券利息: 'interest'},
       credit: {普通預金: 'payment'},
@@ -96,7 +96,8 @@ export default [
       },
     ],
     accountDistractors: {
-      支払利息: {confusedWith: '有価証券利息'},
+      支払利息:
+        '売り手に支払う端数利息は借入れの利息ではないので、有価証券利息の借方に記入します。',
       売買目的有価証券: {confusedWith: '満期保有目的債券'},
       その他有価証券:
         '満期まで保有する目的の社債は、その他有価証券ではなく満期保有目的債券に分類します。',
@@ -106,7 +107,7 @@ export default [
       '購入代価に手数料を加えた取得原価を、満期保有目的債券（資産の増加）として借方に記入します。',
       '{faceValue} × {unitPriceText} ÷ 100 + {commission} = {cost}',
       '端数利息は次の利払日に受け取る利息のうち売り手の保有期間分なので、有価証券利息（収益の減少）として借方に記入します。',
-      '{dayCountExpression} = {dayCount}日',
+      '日数 {dayCountExpression} = {dayCount}日',
       '{faceValue} × {ratePercent}% × {dayCount}日 ÷ 365日 = {interest}',
       '支払った合計額は、普通預金（資産の減少）として貸方に記入します。',
       '{cost} + {interest} = {payment}',
@@ -133,7 +134,7 @@ export default [
         receivableWithAnnualInterest: cleanPrice + annualInterest,
       };
     },
-    text: '{tradeMonth}月{tradeDay}日、売買目的の社債（額面総額¥{faceValue}、帳簿価額¥{bookValue}、年利率{ratePercent}%）を額面¥100につき¥{unitPriceText}で売却した。代金は、前回の利払日（{lastCouponMonth}月末日）の翌日から売却当日までの端数利息（1年365日の日割計算）を加えて後日受け取る。',
+    text: '{tradeMonth}月{tradeDay}日、売買目的の社債（額面¥{faceValue}、帳簿価額¥{bookValue}、年利率{ratePercent}%）を額面¥100につき¥{unitPriceText}で売却した。代金と端数利息（{lastCouponMonth}月末の利払日の翌日から本日まで、1年365日の日割り）は後日受け取る。',
     entry: {
       debit: {未収入金: 'receivable'},
       credit: {
@@ -177,7 +178,7 @@ export default [
       '売却価額 {faceValue} × {unitPriceText} ÷ 100 = {cleanPrice}',
       '売却益 {cleanPrice} − {bookValue} = {gain}',
       '端数利息は売却益と分け、有価証券利息（収益の発生）として貸方に記入します。',
-      '{dayCountExpression} = {dayCount}日',
+      '日数 {dayCountExpression} = {dayCount}日',
       '{faceValue} × {ratePercent}% × {dayCount}日 ÷ 365日 = {interest}',
       '後日受け取る合計額が、借方の未収入金（資産の増加）です。',
       '{cleanPrice} + {interest} = {receivable}',
@@ -205,7 +206,7 @@ export default [
         declineLessCommission: priceDecline - commission,
       };
     },
-    text: '決算にあたり、売買目的で保有する株式{shareCount}株を1株¥{unitFairValue}の時価に評価替えした。この株式は当期に1株¥{unitPrice}で購入し、別に手数料¥{commission}を支払ったものである。',
+    text: '当期に1株¥{unitPrice}（別に手数料が総額¥{commission}）で購入した売買目的の株式{shareCount}株を、決算で1株¥{unitFairValue}の時価に評価替えした。',
     entry: {
       debit: {有価証券評価損: 'loss'},
       credit: {売買目的有価証券: 'loss'},
@@ -214,7 +215,8 @@ export default [
       有価証券売却損: {confusedWith: '有価証券評価損'},
       有価証券評価益: {confusedWith: '有価証券評価損'},
       その他有価証券: {confusedWith: '売買目的有価証券'},
-      満期保有目的債券: {confusedWith: '売買目的有価証券'},
+      満期保有目的債券:
+        '保有しているのは債券ではなく売買目的の株式なので、売買目的有価証券を減らします。',
       その他有価証券評価差額金:
         '売買目的有価証券の評価差額は、純資産に直接計上せず当期の損益にします。',
       支払手数料:
@@ -271,7 +273,7 @@ export default [
       isMonthlyAmortizationRound: ({monthlyAmortization}) =>
         monthlyAmortization % 100 === 0,
     },
-    text: '3月31日の決算にあたり、当期の{purchaseMonth}月1日に発行と同時に¥{cost}で取得した満期保有目的の社債（額面総額¥{faceValue}、期間{termYears}年）に、償却原価法（定額法、月割計算）を適用した。額面との差額は金利の調整と認められ、クーポン利息は処理済みである。',
+    text: '3月末の決算で、当期の{purchaseMonth}月1日に¥{cost}で取得した満期保有目的の社債（額面¥{faceValue}、取得から満期まで{termYears}年）に償却原価法（定額法、月割り）を適用した。額面との差額は金利の調整で、クーポン利息は処理済みである。',
     entry: {
       debit: {満期保有目的債券: 'amortization'},
       credit: {有価証券利息: 'amortization'},
@@ -282,10 +284,12 @@ export default [
       有価証券売却益: '社債は売却せずに保有しているので、売却益は生じません。',
       未収利息:
         '償却額は未収利息にせず、満期保有目的債券の帳簿価額に直接加えます。',
-      支払利息: {confusedWith: '有価証券利息'},
+      支払利息:
+        '当社は社債を保有して利息を得る側なので、金利の調整額は有価証券利息（収益）にします。',
       売買目的有価証券: {confusedWith: '満期保有目的債券'},
+      その他有価証券評価差額金:
+        '満期保有目的の社債は時価に評価替えしないので、評価差額は生じません。',
     },
-    fillerAccounts: ['その他有価証券評価差額金'],
     amountDistractors: {
       discount:
         '額面との差額の全額ですが、満期までの{termYears}年間に配分します。',
@@ -330,7 +334,7 @@ export default [
         fairValueAfterTax: fairValue - taxOnFairValue,
       };
     },
-    text: '決算にあたり、取引関係の維持のため当期に1株¥{unitCost}で取得した株式{shareCount}株（議決権の1%未満）を、1株¥{unitFairValue}の時価に評価替えした。全部純資産直入法により、法定実効税率{taxPercent}%で税効果会計を適用する。',
+    text: '取引関係の維持のため当期に1株¥{unitCost}で取得した株式{shareCount}株を、決算で時価（1株¥{unitFairValue}）に評価替えした。全部純資産直入法により、税効果会計（実効税率{taxPercent}%）を適用する。',
     entry: {
       debit: {その他有価証券: 'gain'},
       credit: {
@@ -356,7 +360,8 @@ export default [
     accountDistractors: {
       法人税等調整額: {confusedWith: 'その他有価証券評価差額金'},
       有価証券評価益: {confusedWith: 'その他有価証券評価差額金'},
-      繰延税金資産: {confusedWith: '繰延税金負債'},
+      繰延税金資産:
+        '時価の上昇分は将来売却したときに税金を増やすので、繰延税金資産ではなく繰延税金負債を計上します。',
       未払法人税等: {confusedWith: '繰延税金負債'},
       売買目的有価証券: {confusedWith: 'その他有価証券'},
     },
