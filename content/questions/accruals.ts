@@ -90,7 +90,7 @@ export default [
         rentProratedOverYear: (receivedRent * remainingMonths) / 12,
       };
     },
-    text: '当期の{startMonth}月1日に、貸している建物の向こう半年分の家賃¥{receivedRent}を受け取り、全額を収益に計上していた。本日{closingMonth}月{closingDay}日、月割計算により決算整理を行った。',
+    text: '当期の{startMonth}月1日に向こう半年分の家賃¥{receivedRent}を受け取り、全額を収益に計上していた。本日{closingMonth}月{closingDay}日、月割計算により決算整理を行った。',
     entry: {
       debit: {受取家賃: 'unearnedRent'},
       credit: {前受家賃: 'unearnedRent'},
@@ -114,7 +114,7 @@ export default [
     explanation: [
       '受け取った半年分のうち、当期の収益は{startMonth}月1日から決算日までの{elapsedMonths}か月分で、残りの{remainingMonths}か月分は次期の収益です。',
       '{receivedRent} × {remainingMonths}か月 ÷ 6か月 = {unearnedRent}',
-      '次期の分だけ受取家賃（収益の減少）を借方に記入し、建物を貸し続ける義務として前受家賃（負債の増加）を貸方に記入します。',
+      '次期の分を受取家賃（収益の減少）として借方に記入し、建物を貸し続ける義務として前受家賃（負債の増加）を貸方に記入します。',
     ],
   }),
 
@@ -145,7 +145,7 @@ export default [
       isMonthlyInterestRound: ({monthlyInterest}) =>
         monthlyInterest % 100 === 0,
     },
-    text: '当期の{startMonth}月1日に¥{principal}を期間1年、年利率{ratePercent}%で借り入れており、利息は返済時にまとめて支払う。本日{closingMonth}月{closingDay}日の決算にあたり、当期分の利息を月割で計上した。',
+    text: '当期の{startMonth}月1日に¥{principal}を年利率{ratePercent}%で借り入れており、利息は1年後の返済時に支払う。本日{closingMonth}月{closingDay}日、月割計算により決算整理を行った。',
     entry: {
       debit: {支払利息: 'accruedInterest'},
       credit: {未払利息: 'accruedInterest'},
@@ -178,9 +178,10 @@ export default [
       principal: createRange(600_000, 4_800_000, 600_000),
       ratePercent: [2, 2.4, 3, 3.6, 4],
       yearEnd: YEAR_ENDS,
-      accruedMonths: createRange(2, 5),
+      // At 3 months, nextYearInterest equals accruedInterest.
+      accruedMonths: [2, 4, 5],
     },
-    firstVariant: {yearEnd: YEAR_ENDS[0], accruedMonths: 3, ratePercent: 2},
+    firstVariant: {yearEnd: YEAR_ENDS[0], accruedMonths: 4, ratePercent: 2},
     deriveValues: ({principal, ratePercent, yearEnd, accruedMonths}) => {
       const annualInterest = (principal * ratePercent) / 100;
       const elapsedMonths = accruedMonths + 6;
@@ -192,10 +193,11 @@ export default [
         annualInterest,
         halfYearInterest: annualInterest / 2,
         accruedInterest: (annualInterest * accruedMonths) / 12,
+        nextYearInterest: (annualInterest * (6 - accruedMonths)) / 12,
         earnedInterest: (annualInterest * elapsedMonths) / 12,
       };
     },
-    text: '当期の{startMonth}月1日に¥{principal}を期間2年、年利率{ratePercent}%で貸し付けた。利息は半年ごとの後払いで、{receiptMonth}月末までの分は受け取って記帳してある。本日{closingMonth}月{closingDay}日、月割計算により利息の決算整理を行った。',
+    text: '当期の{startMonth}月1日に貸し付けた¥{principal}（期間2年、年利率{ratePercent}%）の利息は半年ごとの後払いで、初回分は受取済みである。本日{closingMonth}月{closingDay}日、月割計算により決算整理を行った。',
     entry: {
       debit: {未収利息: 'accruedInterest'},
       credit: {受取利息: 'accruedInterest'},
@@ -209,13 +211,15 @@ export default [
     amountDistractors: {
       earnedInterest:
         '貸付日からの{elapsedMonths}か月分の利息ですが、最初の6か月分はすでに記帳してあります。',
+      nextYearInterest:
+        '次に受け取る半年分の利息のうち決算日より後の分で、次期の収益です。',
       halfYearInterest:
         '1回に受け取る半年分の利息ですが、計上するのは決算日までの{accruedMonths}か月分だけです。',
       annualInterest:
-        '1年分の利息なので、まだ受け取っていない当期の{accruedMonths}か月分を月割で求めます。',
+        '1年分の利息なので、まだ受け取っていない当期の{accruedMonths}か月分を月割りで求めます。',
     },
     explanation: [
-      '{receiptMonth}月末までの利息は記帳済みなので、{accrualStartMonth}月から{closingMonth}月までの{accruedMonths}か月分を当期の収益に加えます。',
+      '{receiptMonth}月末までの半年分の利息は受取済みなので、{accrualStartMonth}月から{closingMonth}月までの{accruedMonths}か月分を当期の収益に加えます。',
       '{principal} × {ratePercent}% × {accruedMonths}か月 ÷ 12か月 = {accruedInterest}',
       '受取日がまだ来ていないので借方は未収利息（資産の増加）とし、受取利息（収益の発生）を貸方に記入します。',
     ],
@@ -234,7 +238,7 @@ export default [
       currentYearInterest: monthlyInterest * (12 - accruedMonths),
       annualPlusAccruedInterest: monthlyInterest * (12 + accruedMonths),
     }),
-    text: '期首にあたり、前期の決算で計上した借入金の利息の未払分¥{accruedInterest}について再振替仕訳を行った。この分を含む1年分の利息¥{annualInterest}は、当期中の返済日に支払う予定である。',
+    text: '期首に、前期末に計上した利息の未払分¥{accruedInterest}の再振替仕訳を行った。この分を含む1年分の利息¥{annualInterest}は、当期中の借入金の返済日に支払う。',
     entry: {
       debit: {未払利息: 'accruedInterest'},
       credit: {支払利息: 'accruedInterest'},
@@ -242,10 +246,11 @@ export default [
     accountDistractors: {
       普通預金:
         '再振替は帳簿上の振替えで、利息はまだ支払っていないので預金は減りません。',
-      未払金: {confusedWith: '未払利息'},
+      未払金:
+        '前期末に計上した利息の未払分は未払金ではなく未払利息なので、再振替でも未払利息を減らします。',
       前払利息: {confusedWith: '未払利息'},
       受取利息:
-        '貸方に記入するのは費用を減らすためで、収益が生じたわけではありません。',
+        '当社は利息を支払う側で、再振替でも収益は生じないので、受取利息は使いません。',
     },
     amountDistractors: {
       annualInterest:

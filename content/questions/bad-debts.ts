@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitSlips} from '../digitSlips';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -20,14 +20,15 @@ export default [
         expenseWithoutClaims: (receivables * ratePercent) / 100 - allowance,
       };
     },
-    text: '決算にあたり、売掛金¥{receivables}と電子記録債権¥{electronicClaims}の期末残高に対して{ratePercent}%の貸倒れを見積もり、差額補充法で貸倒引当金を設定した。設定前の貸倒引当金の残高は¥{allowance}である。',
+    text: '決算で、売掛金¥{receivables}と電子記録債権¥{electronicClaims}に対し、差額補充法で{ratePercent}%の貸倒引当金を設定した。設定前の引当金残高は¥{allowance}である。',
     entry: {
       debit: {貸倒引当金繰入: 'expense'},
       credit: {貸倒引当金: 'expense'},
     },
     accountDistractors: {
       貸倒損失: {confusedWith: '貸倒引当金繰入'},
-      貸倒引当金戻入: {confusedWith: '貸倒引当金繰入'},
+      貸倒引当金戻入:
+        '見積額¥{estimate}が引当金の残高¥{allowance}より多いので、戻し入れずに不足分を繰り入れます。',
       売掛金: '貸倒れを見積もっただけなので、売掛金そのものは減らしません。',
       電子記録債権:
         '貸倒れを見積もっただけなので、電子記録債権そのものは減らしません。',
@@ -67,7 +68,7 @@ export default [
         receivablePlusAllowance: receivable + allowance,
       };
     },
-    text: '前期に掛けで販売した商品の代金¥{sales}のうち、¥{collection}は回収して記帳済みであるが、当期に得意先が倒産し、残額が貸倒れとなった。貸倒引当金の残高は¥{allowance}である。',
+    text: '得意先が倒産し、前期に生じた売掛金¥{sales}のうち、回収済みの¥{collection}を除く残額が貸し倒れた。貸倒引当金の残高は¥{allowance}である。',
     entry: {
       debit: {貸倒引当金: 'allowance', 貸倒損失: 'loss'},
       credit: {売掛金: 'receivable'},
@@ -76,7 +77,7 @@ export default [
       {
         debit: {貸倒引当金: 'allowance', 貸倒損失: 'salesLessAllowance'},
         credit: {売掛金: 'sales'},
-        note: '代金の全額が貸し倒れたとした場合の金額ですが、¥{collection}は回収済みです。',
+        note: '売掛金の全額が貸し倒れた場合の金額ですが、¥{collection}は回収済みです。',
       },
       {
         debit: {貸倒引当金: 'allowance', 貸倒損失: 'receivable'},
@@ -85,7 +86,8 @@ export default [
       },
     ],
     accountDistractors: {
-      貸倒引当金繰入: {confusedWith: '貸倒損失'},
+      貸倒引当金繰入:
+        '貸倒引当金繰入は決算で引当金を設定するときの費用で、実際に貸し倒れたときには使いません。',
       貸倒引当金戻入:
         '貸倒引当金戻入は決算で余った引当金を取り崩すときの収益で、貸倒れに充てるときには使いません。',
       売上: '代金を回収できなくなっても販売した事実は変わらないので、売上は取り消しません。',
@@ -102,15 +104,15 @@ export default [
     id: 'bad-debts-current-year-write-off',
     version: 1,
     parameters: {
-      receivable: createRange(130_000, 560_000, 10_000),
-      allowance: createRange(30_000, 120_000, 10_000),
+      receivable: createRange(60_000, 460_000, 10_000),
+      allowance: createRange(50_000, 400_000, 10_000),
       costPercent: [60, 70, 80],
     },
     deriveValues: ({receivable, allowance, costPercent}) => ({
-      receivableLessAllowance: receivable - allowance,
+      differenceFromAllowance: Math.abs(receivable - allowance),
       cost: (receivable * costPercent) / 100,
     }),
-    text: '得意先が倒産し、当期に掛けで販売した商品（原価¥{cost}）の代金¥{receivable}が全額回収できなくなった。なお、前期末に設定した貸倒引当金の残高が¥{allowance}ある。',
+    text: '得意先が倒産し、当期に販売した商品（原価¥{cost}）の掛け代金¥{receivable}が貸し倒れた。前期末に設定した貸倒引当金の残高は¥{allowance}である。',
     entry: {debit: {貸倒損失: 'receivable'}, credit: {売掛金: 'receivable'}},
     accountDistractors: {
       貸倒引当金: {confusedWith: '貸倒損失'},
@@ -121,8 +123,8 @@ export default [
     amountDistractors: {
       allowance:
         '前期末の債権に備えた貸倒引当金の残高で、当期に生じた売掛金には充てられません。',
-      receivableLessAllowance:
-        '貸倒引当金を充てた場合の不足額ですが、当期に生じた売掛金は全額を貸倒損失にします。',
+      differenceFromAllowance:
+        '売掛金と貸倒引当金の差額ですが、当期に生じた売掛金には引当金を充てず、全額を貸倒損失にします。',
       cost: '商品の原価ですが、回収できなくなった売掛金は売価で計上してあります。',
     },
     explanation: [
@@ -160,7 +162,7 @@ export default [
       writtenOffAmount:
         '前期に貸倒れとした全額ですが、記入するのは実際に回収した額だけです。',
       remainder: '回収できていない部分で、前期に処理済みなので仕訳は不要です。',
-      misreadAmount: DIGIT_SLIP_NOTES.misreadAmount,
+      misreadAmount: '回収した¥{recovery}の先頭の数字を読み違えた金額です。',
     },
     explanation: [
       '前期に貸倒れとした売掛金はもう帳簿にないので、回収した¥{recovery}は当期の収益とします。',

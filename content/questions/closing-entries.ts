@@ -13,7 +13,7 @@ export default [
       goodsAvailable: openingInventory + purchases,
       costOfGoodsSold: openingInventory + purchases - closingInventory,
     }),
-    text: '決算にあたり、仕入勘定で売上原価を算定した。期首商品棚卸高は¥{openingInventory}、当期商品仕入高は¥{purchases}、期末商品棚卸高は¥{closingInventory}である。借方と貸方の同じ勘定は相殺しない。',
+    text: '決算で、期首商品棚卸高¥{openingInventory}、当期商品仕入高¥{purchases}、期末商品棚卸高¥{closingInventory}をもとに、仕入勘定で売上原価を算定した。同じ勘定は相殺しない。',
     entry: {
       debit: {仕入: 'openingInventory', 繰越商品: 'closingInventory'},
       credit: {繰越商品: 'openingInventory', 仕入: 'closingInventory'},
@@ -74,7 +74,7 @@ export default [
         usedTotal: purchasedTotal - unusedTotal,
       };
     },
-    text: '当期に購入して費用処理した収入印紙¥{purchasedRevenueStamps}と郵便切手¥{purchasedPostage}のうち、使用したのは収入印紙¥{usedRevenueStamps}と郵便切手¥{usedPostage}であった。決算にあたり、必要な振替えを行った。',
+    text: '決算で、購入時に費用とした収入印紙¥{purchasedRevenueStamps}（使用額¥{usedRevenueStamps}）と郵便切手¥{purchasedPostage}（使用額¥{usedPostage}）について、必要な振替えを行った。',
     entry: {
       debit: {貯蔵品: 'unusedTotal'},
       credit: {租税公課: 'unusedRevenueStamps', 通信費: 'unusedPostage'},
@@ -95,10 +95,11 @@ export default [
       },
     ],
     accountDistractors: {
-      消耗品費: {confusedWith: '貯蔵品'},
+      消耗品費:
+        '収入印紙は租税公課、郵便切手は通信費から貯蔵品に振り替えるので、消耗品費は使いません。',
       繰越商品:
         '繰越商品は販売する商品の在庫の勘定で、自社で使う切手や収入印紙は貯蔵品です。',
-      現金: '切手や収入印紙は通貨の代わりにはならないので、現金には含めません。',
+      現金: '代金の支払いは購入時に記帳済みで、未使用の切手や収入印紙も現金には含めません。',
     },
     explanation: [
       '未使用の分は当期の費用から除くため、収入印紙は租税公課、郵便切手は通信費の貸方に記入します。',
@@ -123,7 +124,7 @@ export default [
       commissionLessUnearned: commission - unearnedCommission,
       revenueLessUnearned: sales + commission - unearnedCommission,
     }),
-    text: '決算整理後の勘定残高は、売上¥{sales}、受取手数料¥{commission}、前受手数料¥{unearnedCommission}であった。帳簿を締め切るため、このうち収益の勘定について決算振替仕訳を行った。',
+    text: '決算整理後の残高は、売上¥{sales}、受取手数料¥{commission}、前受手数料¥{unearnedCommission}である。このうち収益の勘定について決算振替仕訳を行った。',
     entry: {
       debit: {売上: 'sales', 受取手数料: 'commission'},
       credit: {損益: 'revenue'},
@@ -162,17 +163,21 @@ export default [
     parameters: {
       revenue: createRange(6_000_000, 9_800_000, 100_000),
       pretaxIncome: createRange(400_000, 1_900_000, 50_000),
+      isTaxDeductedTwice: [true, false],
     },
-    deriveValues: ({revenue, pretaxIncome}) => {
+    deriveValues: ({revenue, pretaxIncome, isTaxDeductedTwice}) => {
       const incomeTaxes = (pretaxIncome * 30) / 100;
       return {
         incomeTaxes,
         expenses: revenue - pretaxIncome,
         netIncome: pretaxIncome - incomeTaxes,
-        pretaxIncomePlusTaxes: pretaxIncome + incomeTaxes,
+        wrongNetIncome: isTaxDeductedTwice
+          ? pretaxIncome - incomeTaxes * 2
+          : pretaxIncome + incomeTaxes,
+        errorDescription: isTaxDeductedTwice ? '二重に差し引いた' : '足した',
       };
     },
-    text: '決算で、収益の総額¥{revenue}、法人税等を除く費用の総額¥{expenses}、法人税等¥{incomeTaxes}は損益勘定に振替済みである。続いて、損益勘定の残高を適切な勘定に振り替えた。',
+    text: '収益¥{revenue}、法人税等¥{incomeTaxes}、その他の費用¥{expenses}は損益勘定に振替済みである。損益勘定の残高を適切な勘定に振り替えた。',
     entry: {debit: {損益: 'netIncome'}, credit: {繰越利益剰余金: 'netIncome'}},
     accountDistractors: {
       資本金: {confusedWith: '繰越利益剰余金'},
@@ -186,8 +191,8 @@ export default [
     amountDistractors: {
       pretaxIncome:
         '税引前の利益なので、さらに法人税等¥{incomeTaxes}を差し引きます。',
-      pretaxIncomePlusTaxes:
-        '税引前の利益に法人税等を足した金額ですが、法人税等は差し引きます。',
+      wrongNetIncome:
+        '法人税等を{errorDescription}金額ですが、当期純利益は税引前の利益¥{pretaxIncome}から¥{incomeTaxes}を差し引いた額です。',
       revenue:
         '収益の総額ではなく、費用と法人税等を差し引いた残りを振り替えます。',
     },

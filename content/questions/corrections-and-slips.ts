@@ -37,8 +37,9 @@ export default [
       price: unitPrice * quantity,
       cost: unitPrice * quantity + installationFee,
       unitPricePlusFee: unitPrice + installationFee,
+      costWithFeePerUnit: (unitPrice + installationFee) * quantity,
     }),
-    text: '今月、事務所で使う複合機{quantity}台（1台¥{unitPrice}）を購入した際、設置費用（合計¥{installationFee}）を加えた全額を誤って商品の掛け仕入れとして記帳していたので、訂正した。代金はすべて来月支払う。',
+    text: '今月購入した事務用の複合機{quantity}台（1台¥{unitPrice}）と設置費用（合計¥{installationFee}）を、誤って商品の掛け仕入れとして記帳していたので訂正した。全額が未払いである。',
     entry: {
       debit: {備品: 'cost', 買掛金: 'cost'},
       credit: {仕入: 'cost', 未払金: 'cost'},
@@ -59,6 +60,10 @@ export default [
       消耗品費: {confusedWith: '備品'},
       支払手数料: {confusedWith: '備品'},
     },
+    amountDistractors: {
+      costWithFeePerUnit:
+        '設置費用にも台数を掛けた金額ですが、¥{installationFee}は{quantity}台分の合計です。',
+    },
     explanation: [
       '訂正仕訳は、誤った仕訳の逆仕訳と正しい仕訳を合わせたものです。',
       'まず買掛金を借方に、仕入を貸方に記入して、誤った仕訳を取り消します。',
@@ -73,12 +78,16 @@ export default [
     parameters: {
       cash: createRange(30_000, 150_000, 10_000),
       remainder: createRange(180_000, 640_000, 10_000),
+      isCashAddedTwice: [true, false],
     },
-    deriveValues: ({cash, remainder}) => ({
+    deriveValues: ({cash, remainder, isCashAddedTwice}) => ({
       price: cash + remainder,
-      remainderLessCash: remainder - cash,
+      wrongPrice: isCashAddedTwice ? remainder + cash * 2 : remainder - cash,
+      errorDescription: isCashAddedTwice
+        ? '二重に加えた'
+        : '残額から差し引いた',
     }),
-    text: '商品を販売し、代金のうち¥{cash}は現金で受け取り、残りの¥{remainder}は掛けとした。3伝票制で、入金伝票には「売掛金 ¥{cash}」と記入した。振替伝票に記入する仕訳を答えなさい。',
+    text: '商品を販売し、¥{cash}は現金で受け取り、残額¥{remainder}は掛けとした。入金伝票が「売掛金 ¥{cash}」のとき、振替伝票の仕訳を答えなさい。',
     entry: {debit: {売掛金: 'price'}, credit: {売上: 'price'}},
     accountDistractors: {
       現金: '現金の受取りは入金伝票に記入するので、振替伝票には現金を記入しません。',
@@ -90,8 +99,8 @@ export default [
       remainder:
         '取引を現金販売と掛け販売に分ける方法の金額ですが、その方法なら入金伝票の科目は売上になります。',
       cash: '入金伝票に記入した額で、振替伝票には販売代金の全額を記入します。',
-      remainderLessCash:
-        '¥{remainder}は現金の分を除いた残りなので、販売代金を求めるには¥{cash}を引かずに足します。',
+      wrongPrice:
+        '現金の分を{errorDescription}金額ですが、販売代金は¥{cash}と¥{remainder}の合計です。',
     },
     explanation: [
       '入金伝票の科目が売掛金なので、いったん全額を掛けで販売し、すぐに一部を現金で回収したとみなす方法だとわかります。',

@@ -7,14 +7,16 @@ export default [
     parameters: {
       cost: createRange(12_000_000, 60_000_000, 1_000_000),
       usefulLife: [20, 24, 25, 30, 40, 50],
+      wrongBasePercent: [10, 110],
     },
-    deriveValues: ({cost, usefulLife}) => {
+    deriveValues: ({cost, usefulLife, wrongBasePercent}) => {
       const residualValue = cost / 10;
       return {
         residualValue,
         depreciableAmount: cost - residualValue,
         depreciation: (cost - residualValue) / usefulLife,
         depreciationWithoutResidual: cost / usefulLife,
+        depreciationOnWrongBase: (cost * wrongBasePercent) / 100 / usefulLife,
       };
     },
     text: '決算にあたり、建物（取得原価¥{cost}、耐用年数{usefulLife}年、残存価額は取得原価の10%）について定額法で1年分の減価償却を行い、間接法で記帳した。',
@@ -27,11 +29,14 @@ export default [
       修繕費: {confusedWith: '減価償却費'},
       備品減価償却累計額:
         '減価償却累計額は資産の種類ごとに分けるので、建物には建物減価償却累計額を使います。',
+      固定資産売却損:
+        '建物は売却せずに使い続けているので、売却損は生じません。',
     },
-    fillerAccounts: ['固定資産売却損'],
     amountDistractors: {
       depreciationWithoutResidual:
         '残存価額¥{residualValue}を差し引かずに、取得原価を耐用年数で割った金額です。',
+      depreciationOnWrongBase:
+        '取得原価の{wrongBasePercent}%を耐用年数で割った金額ですが、償却するのは残存価額を差し引いた90%の部分です。',
       depreciableAmount:
         '{usefulLife}年間で償却する総額なので、耐用年数で割って1年分にします。',
       residualValue:
@@ -66,7 +71,7 @@ export default [
         unusedPeriodDepreciation: (annualDepreciation * unusedMonthCount) / 12,
       };
     },
-    text: '3月31日の決算にあたり、当期の{startMonth}月1日に¥{cost}で取得して使い始めた備品を、定額法（耐用年数{usefulLife}年、残存価額ゼロ）により月割りで償却した。記帳は間接法による。',
+    text: '3月31日の決算で、当期の{startMonth}月1日に¥{cost}で取得した備品を定額法（耐用年数{usefulLife}年、残存価額ゼロ）により月割りで償却し、間接法で記帳した。',
     entry: {
       debit: {減価償却費: 'depreciation'},
       credit: {備品減価償却累計額: 'depreciation'},
@@ -83,7 +88,7 @@ export default [
       annualDepreciation:
         '1年分の償却額ですが、当期に使ったのは{monthCount}か月です。',
       depreciationLessOneMonth:
-        '期間を1か月短く数えた金額で、使い始めた{startMonth}月も含めると{monthCount}か月です。',
+        '期間を1か月短く数えた金額で、取得した{startMonth}月も含めると{monthCount}か月です。',
       unusedPeriodDepreciation:
         '期首から取得前までの{unusedMonthCount}か月分ですが、償却するのは取得から決算日までの{monthCount}か月分です。',
     },
@@ -114,7 +119,7 @@ export default [
         depreciationWithoutUsefulLife: cost / 12,
       };
     },
-    text: '月次決算にあたり、営業用の自動車（取得原価¥{cost}、期首の減価償却累計額¥{accumulatedDepreciation}）について、定額法（耐用年数{usefulLife}年、残存価額ゼロ）で当月分の減価償却を行った。記帳は間接法による。',
+    text: '月次決算で、自動車（取得原価¥{cost}、期首の減価償却累計額¥{accumulatedDepreciation}、間接法）を定額法（耐用年数{usefulLife}年、残存価額ゼロ）で1か月分償却した。',
     entry: {
       debit: {減価償却費: 'depreciation'},
       credit: {車両運搬具減価償却累計額: 'depreciation'},
@@ -166,7 +171,7 @@ export default [
         straightLineDepreciation: cost / usefulLife,
       };
     },
-    text: '決算（年1回）にあたり、前期の期首に¥{cost}で取得して使い始めた備品について、定率法（耐用年数{usefulLife}年、償却率は年{ratePercent}%）で当期分の減価償却を行った。記帳は間接法による。',
+    text: '決算（年1回）にあたり、前期の期首に¥{cost}で取得した備品を定率法（耐用年数{usefulLife}年、償却率は年{ratePercent}%）で償却し、間接法で記帳した。',
     entry: {
       debit: {減価償却費: 'depreciation'},
       credit: {備品減価償却累計額: 'depreciation'},
@@ -176,8 +181,9 @@ export default [
       修繕費: {confusedWith: '減価償却費'},
       建物減価償却累計額:
         '減価償却累計額は資産の種類ごとに分けるので、備品には備品減価償却累計額を使います。',
+      固定資産除却損:
+        '備品は除却せずに使い続けているので、除却損は生じません。',
     },
-    fillerAccounts: ['固定資産除却損'],
     amountDistractors: {
       firstYearDepreciation:
         '取得原価に償却率を掛けた前期の償却額で、当期は期首の帳簿価額に償却率を掛けます。',

@@ -48,7 +48,8 @@ export default [
       },
     ],
     accountDistractors: {
-      貯蔵品: {confusedWith: '租税公課'},
+      貯蔵品:
+        '貯蔵品にするのは決算で未使用の分だけで、すぐに使った収入印紙や郵便切手は費用にします。',
       消耗品費:
         '収入印紙は税金、郵便切手は郵便料金の支払いなので、消耗品費にはしません。',
       '法人税、住民税及び事業税': {confusedWith: '租税公課'},
@@ -65,13 +66,16 @@ export default [
   defineQuestion({
     id: 'expenses-and-rent-property-tax-paid',
     version: 1,
-    parameters: {annualTax: createRange(120_000, 720_000, 8_000)},
-    deriveValues: ({annualTax}) => ({
+    parameters: {
+      annualTax: createRange(120_000, 720_000, 12_000),
+      wrongInstallmentCount: [2, 12],
+    },
+    deriveValues: ({annualTax, wrongInstallmentCount}) => ({
       installment: annualTax / 4,
       unpaidTax: (annualTax * 3) / 4,
-      halfYearTax: annualTax / 2,
+      wrongInstallment: annualTax / wrongInstallmentCount,
     }),
-    text: '店舗の固定資産税の納税通知書（年税額¥{annualTax}、4期に均等分割）を受け取り、第1期分を普通預金口座から納付した。当社は納付のつど、納付額を費用に計上している。',
+    text: '固定資産税の納税通知書（年税額¥{annualTax}、4期に均等分割）を受け取り、第1期分を普通預金口座から納付した。納付のつど、納付額を費用とする。',
     entry: {
       debit: {租税公課: 'installment'},
       credit: {普通預金: 'installment'},
@@ -86,8 +90,8 @@ export default [
     amountDistractors: {
       annualTax: '1年分の税額ですが、費用にするのは納付した第1期分だけです。',
       unpaidTax: 'まだ納付していない第2期から第4期までの合計額です。',
-      halfYearTax:
-        '年税額を2回に分けた金額ですが、この税金は4期に分けて納めます。',
+      wrongInstallment:
+        '年税額を{wrongInstallmentCount}回に分けた金額ですが、この税金は4期に分けて納めます。',
     },
     explanation: [
       '事業に使う建物や土地にかかる固定資産税は、租税公課（費用の発生）として借方に記入します。',
@@ -134,7 +138,7 @@ export default [
       通信費: {confusedWith: '広告宣伝費'},
       受取手数料: {confusedWith: '支払手数料'},
       未払金:
-        '広告の料金は支払うまで計上していなかったので、減らす未払金はありません。',
+        '広告の料金は振り込んだときに費用に計上しているので、未払金は増減しません。',
     },
     explanation: [
       '広告の料金は広告宣伝費、銀行に支払う振込手数料は支払手数料とし、費用の発生として借方に分けて記入します。',
@@ -187,7 +191,7 @@ export default [
       現金: '支払ったのは従業員個人で、会社の現金はまだ減っていません。',
     },
     explanation: [
-      '従業員が立て替えても会社の費用なので、電車代と宿泊代は旅費交通費、文房具代は消耗品費として借方に記入します。',
+      '従業員が立て替えても会社の費用なので、電車代と宿泊代は旅費交通費、文房具代は消耗品費とし、費用の発生として借方に記入します。',
       '{oneWayFare} × 2 + {lodging} = {travel}',
       '会社には合計額を本人に支払う義務が生じるので、貸方は未払金（負債の増加）です。',
       '{travel} + {stationery} = {total}',
@@ -262,7 +266,7 @@ export default [
         depositPlusFee: deposit + brokerageFee,
       };
     },
-    text: '事務所を月額¥{monthlyRent}で借りる契約を結び、敷金（家賃の{depositMonths}か月分）、不動産会社への仲介手数料¥{brokerageFee}、今月1か月分の家賃を普通預金口座から支払った。',
+    text: '事務所を月額¥{monthlyRent}で借りる契約を結び、敷金（家賃の{depositMonths}か月分）、仲介手数料¥{brokerageFee}、当月の家賃1か月分を普通預金口座から支払った。',
     entry: {
       debit: {
         差入保証金: 'deposit',
@@ -288,9 +292,9 @@ export default [
       },
     ],
     accountDistractors: {
-      建物: {confusedWith: '支払家賃'},
+      建物: '事務所は借りただけで取得していないので、敷金、仲介手数料、家賃のどれも建物には含めません。',
       前払金:
-        '敷金は代金の前払いではなく、解約時に返されるお金なので差入保証金とします。',
+        '前払金は商品の手付金の勘定で、解約時に返される敷金や当月の家賃には使いません。',
     },
     explanation: [
       '敷金は解約時に返してもらえるので、差入保証金（資産の増加）として借方に記入します。',
@@ -313,7 +317,7 @@ export default [
       depositPlusRepair: deposit + repairCost,
       depositLessRepairTwice: deposit - repairCost * 2,
     }),
-    text: '借りていた事務所を退去した。契約時に支払った敷金¥{deposit}から、当社が負担する壁や床の修理代¥{repairCost}が差し引かれ、残額が普通預金口座に振り込まれた。',
+    text: '事務所の退去にあたり、契約時に支払った敷金¥{deposit}から当社負担の修理代¥{repairCost}が差し引かれ、残額が普通預金口座に振り込まれた。',
     entry: {
       debit: {普通預金: 'refund', 修繕費: 'repairCost'},
       credit: {差入保証金: 'deposit'},
@@ -331,14 +335,15 @@ export default [
       },
     ],
     accountDistractors: {
-      支払家賃: {confusedWith: '差入保証金'},
+      支払家賃:
+        '精算した敷金と修理代はどちらも毎月の賃料ではないので、支払家賃は使いません。',
       建物: '借りていた事務所を元の状態に戻すための支出なので、当社の建物は増えません。',
       未払金:
         '修理代は敷金から差し引かれて精算が済んでいるので、未払金は残りません。',
     },
     explanation: [
       '敷金は退去によってすべて精算されたので、全額を差入保証金（資産の減少）として貸方に記入します。',
-      '借方は、元の状態に戻すための修繕費（費用の発生）と、返された普通預金（資産の増加）に分けます。',
+      '元の状態に戻すための修理代は修繕費（費用の発生）、返された残額は普通預金（資産の増加）として借方に記入します。',
       '{deposit} − {repairCost} = {refund}',
     ],
   }),

@@ -123,7 +123,7 @@ export default [
         totalWithOneBox: equipmentCost + boxPrice,
       };
     },
-    text: '事務用に購入したパソコン{computerCount}台（1台¥{computerPrice}）とコピー用紙{boxCount}箱（1箱¥{boxPrice}）が、翌月末払いの請求書とともに届いた。単価¥{capitalizationThreshold}以上の物品は固定資産とする。',
+    text: '事務用のパソコン{computerCount}台（1台¥{computerPrice}）とコピー用紙{boxCount}箱（1箱¥{boxPrice}）を翌月払いで購入した。単価¥{capitalizationThreshold}以上の物品は固定資産とする。',
     entry: {
       debit: {備品: 'equipmentCost', 消耗品費: 'suppliesCost'},
       credit: {未払金: 'total'},
@@ -141,7 +141,7 @@ export default [
       },
     ],
     accountDistractors: {
-      仕入: {confusedWith: '備品'},
+      仕入: 'パソコンもコピー用紙も、販売する商品ではなく自社で使うものなので、仕入にはしません。',
       買掛金: {confusedWith: '未払金'},
       未収入金: {confusedWith: '未払金'},
     },
@@ -171,7 +171,7 @@ export default [
         totalLessShiftedImprovement: total - improvement / 10,
       };
     },
-    text: '当社が所有する倉庫の工事が完了し、代金¥{total}を普通預金口座から支払った。代金の{improvementPercent}%は耐用年数を延ばす耐震補強、残額は傷んだ屋根を元に戻す修理のための支出である。',
+    text: '自社の倉庫の工事が完了し、代金¥{total}を普通預金口座から支払った。うち{improvementPercent}%は耐用年数を延ばす耐震補強、残りは屋根を元に戻す修理の代金である。',
     entry: {
       debit: {建物: 'improvement', 修繕費: 'repair'},
       credit: {普通預金: 'total'},
@@ -223,7 +223,7 @@ export default [
         costLessPrice: cost - price,
       };
     },
-    text: '期首に、配送用のトラック（取得原価¥{cost}、減価償却累計額¥{accumulatedDepreciation}、間接法で記帳）を¥{price}で売却し、代金は月末に受け取ることにした。',
+    text: '期首に、トラック（取得原価¥{cost}、減価償却累計額¥{accumulatedDepreciation}、間接法）を¥{price}で売却し、代金は月末に受け取ることにした。',
     entry: {
       debit: {
         車両運搬具減価償却累計額: 'accumulatedDepreciation',
@@ -245,7 +245,8 @@ export default [
     ],
     accountDistractors: {
       売掛金: {confusedWith: '未収入金'},
-      固定資産売却損: {confusedWith: '固定資産売却益'},
+      固定資産売却損:
+        '売却価額¥{price}が帳簿価額¥{bookValue}を上回るので、売却損ではなく売却益が生じます。',
     },
     explanation: [
       '間接法では、車両運搬具を取得原価で貸方に、その減価償却累計額を借方に記入して、トラックを帳簿から取り除きます。',
@@ -283,7 +284,7 @@ export default [
           openingBookValue - annualDepreciation - price,
       };
     },
-    text: '{saleMonth}月末日に、備品（取得原価¥{cost}、期首の減価償却累計額¥{accumulatedDepreciation}、間接法）を¥{price}で売却し、代金は翌月の受取りとした。決算は毎年3月末で、定額法（耐用年数{usefulLife}年、残存価額ゼロ）により売却月まで月割りで償却する。',
+    text: '{saleMonth}月末に備品（取得原価¥{cost}、期首の減価償却累計額¥{accumulatedDepreciation}、間接法）を¥{price}で売却した。代金は翌月受け取る。決算は毎年3月末で、定額法（耐用年数{usefulLife}年、残存価額ゼロ）により月割りで償却する。',
     entry: {
       debit: {
         備品減価償却累計額: 'accumulatedDepreciation',
@@ -315,7 +316,8 @@ export default [
       },
     ],
     accountDistractors: {
-      固定資産売却益: {confusedWith: '固定資産売却損'},
+      固定資産売却益:
+        '売却価額¥{price}が売却時の帳簿価額¥{bookValue}を下回るので、売却益ではなく売却損が生じます。',
       売掛金: {confusedWith: '未収入金'},
     },
     explanation: [
@@ -347,7 +349,7 @@ export default [
         priceIncreasePlusFee: priceIncrease + fee,
       };
     },
-    text: '資材置場にしていた土地を¥{salePrice}で売却し、代金は普通預金口座に振り込まれた。この土地の購入時には、代金¥{purchasePrice}のほかに仲介手数料¥{fee}を支払っている。',
+    text: '資材置場の土地（購入代金¥{purchasePrice}、購入時の仲介手数料¥{fee}）を¥{salePrice}で売却し、代金は普通預金口座に振り込まれた。',
     entry: {
       debit: {普通預金: 'salePrice'},
       credit: {土地: 'cost', 固定資産売却益: 'gain'},
@@ -369,8 +371,10 @@ export default [
     ],
     accountDistractors: {
       売上: '自社で使っていた土地は商品ではないので、売上にはせず、帳簿価額との差額を売却損益にします。',
-      支払手数料: {confusedWith: '土地'},
-      固定資産売却損: {confusedWith: '固定資産売却益'},
+      支払手数料:
+        '仲介手数料は購入時に土地の取得原価に含めてあるので、支払手数料にはしません。',
+      固定資産売却損:
+        '売却価額¥{salePrice}が帳簿価額¥{cost}を上回るので、売却損ではなく売却益が生じます。',
     },
     explanation: [
       '土地は減価償却をしないので、購入時の仲介手数料を含む取得原価のまま、土地（資産の減少）を貸方に記入します。',
@@ -402,7 +406,7 @@ export default [
         lossWithExtraYear: loss - annualDepreciation,
       };
     },
-    text: '期首に、故障した備品（取得原価¥{cost}）を除却した。処分価値はない。前期末までに{elapsedYears}年分を定額法（耐用年数{usefulLife}年、残存価額ゼロ）で償却し、間接法で記帳している。',
+    text: '期首に、処分価値のない備品（取得原価¥{cost}、間接法）を除却した。前期末までに定額法（耐用年数{usefulLife}年、残存価額ゼロ）で{elapsedYears}年分を償却している。',
     entry: {
       debit: {
         備品減価償却累計額: 'accumulatedDepreciation',

@@ -48,7 +48,7 @@ export default [
         salaryLessIncomeTax: grossSalary - incomeTax,
       };
     },
-    text: '今月の給料の総額¥{grossSalary}から、源泉所得税¥{incomeTax}と従業員負担の社会保険料¥{insurance}を差し引いて預かり、残額を普通預金口座から振り込んだ。',
+    text: '給料総額¥{grossSalary}から、源泉所得税¥{incomeTax}と従業員負担の社会保険料¥{insurance}を差し引き、残額を普通預金口座から振り込んだ。',
     entry: {
       debit: {給料: 'grossSalary'},
       credit: {
@@ -115,7 +115,7 @@ export default [
         salaryPlusDeductions: grossSalary + incomeTax + residentTax + advance,
       };
     },
-    text: '今月の給料の総額¥{grossSalary}から、源泉所得税¥{incomeTax}、住民税¥{residentTax}、先月立て替えた従業員個人の生命保険料¥{advance}を差し引き、残額を普通預金口座から振り込んだ。',
+    text: '給料総額¥{grossSalary}から、源泉所得税¥{incomeTax}、住民税¥{residentTax}、立て替えていた生命保険料¥{advance}を差し引き、普通預金口座から振り込んだ。',
     entry: {
       debit: {給料: 'grossSalary'},
       credit: {
@@ -147,14 +147,16 @@ export default [
       },
     ],
     accountDistractors: {
-      租税公課: {confusedWith: '所得税預り金'},
-      保険料: {confusedWith: '従業員立替金'},
+      租税公課:
+        '差し引いた所得税と住民税は従業員が負担する税金なので、会社の費用ではなく、それぞれの預り金とします。',
+      保険料:
+        '生命保険料は従業員の負担で、立て替えたときに従業員立替金としてあるので、会社の保険料は増減しません。',
       社会保険料預り金:
         '差し引いた生命保険料は立て替えた額の回収であり、これから納める社会保険料ではありません。',
     },
     explanation: [
       '給料（費用の発生）は総額で借方に、従業員に代わって納める所得税と住民税はそれぞれの預り金（負債の増加）として貸方に記入します。',
-      '生命保険料は先月立て替えた額の回収なので、貸方の従業員立替金（資産の減少）です。',
+      '生命保険料は立て替えていた額の回収なので、従業員立替金（資産の減少）を貸方に記入します。',
       '{grossSalary} − {incomeTax} − {residentTax} − {advance} = {netPay}',
       'この手取額が、貸方の普通預金（資産の減少）になります。',
     ],
@@ -166,14 +168,15 @@ export default [
     parameters: {
       monthlyTax: createRange(14_000, 68_000, 1_000),
       firstMonth: [1, 7],
+      wrongMonthCount: [5, 7],
     },
-    deriveValues: ({monthlyTax, firstMonth}) => ({
+    deriveValues: ({monthlyTax, firstMonth, wrongMonthCount}) => ({
       lastMonth: firstMonth + 5,
       remittance: monthlyTax * 6,
-      fiveMonthTax: monthlyTax * 5,
+      miscountedTax: monthlyTax * wrongMonthCount,
       annualTax: monthlyTax * 12,
     }),
-    text: '従業員の給料から毎月¥{monthlyTax}ずつ源泉徴収していた所得税について、納期の特例により、{firstMonth}月から{lastMonth}月までの分をまとめて普通預金口座から納付した。',
+    text: '給料から毎月¥{monthlyTax}ずつ源泉徴収した所得税の{firstMonth}月分から{lastMonth}月分までを、納期の特例によりまとめて普通預金口座から納付した。',
     entry: {
       debit: {所得税預り金: 'remittance'},
       credit: {普通預金: 'remittance'},
@@ -188,8 +191,8 @@ export default [
     },
     amountDistractors: {
       monthlyTax: '1か月分の金額ですが、納付したのは6か月分です。',
-      fiveMonthTax:
-        '5か月分の金額ですが、{firstMonth}月から{lastMonth}月までは両端の月を含めて6か月です。',
+      miscountedTax:
+        '{wrongMonthCount}か月分の金額ですが、{firstMonth}月から{lastMonth}月までは6か月です。',
       annualTax:
         '1年分の金額ですが、納付したのは{firstMonth}月から{lastMonth}月までの6か月分です。',
     },
@@ -236,14 +239,14 @@ export default [
     ],
     accountDistractors: {
       保険料: {confusedWith: '法定福利費'},
-      給料: '従業員負担分は支給時の給料の総額に含めて計上済みなので、納付時には預り金を減らします。',
+      給料: '給料は支給時に総額で計上済みで、会社負担の社会保険料も給料には含めません。',
       従業員立替金:
         '従業員負担分は先に給料から預かっているので、立替えではありません。',
     },
     explanation: [
       '従業員負担分は預かっていたお金の納付なので社会保険料預り金（負債の減少）、会社負担分は法定福利費（費用の発生）として借方に記入します。',
       '会社負担分 {total} − {employeeShare} = {employerShare}',
-      '貸方は、納付した全額の普通預金（資産の減少）です。',
+      '納付した全額を、普通預金（資産の減少）として貸方に記入します。',
     ],
   }),
 ];

@@ -5,15 +5,16 @@ export default [
     id: 'share-capital-and-dividends-incorporation',
     version: 1,
     parameters: {
-      shareCount: createRange(120, 600, 20),
+      shareCount: createRange(100, 400, 20),
       issuePrice: createRange(10_000, 50_000, 5_000),
+      shiftMultiplier: [0.1, 10],
     },
-    deriveValues: ({shareCount, issuePrice}) => {
+    deriveValues: ({shareCount, issuePrice, shiftMultiplier}) => {
       const proceeds = issuePrice * shareCount;
       return {
         proceeds,
         halfProceeds: proceeds / 2,
-        shiftedProceeds: proceeds / 10,
+        shiftedProceeds: proceeds * shiftMultiplier,
       };
     },
     text: '株式会社の設立にあたり、株式{shareCount}株を1株あたり¥{issuePrice}で発行し、全額の払込みを受けて普通預金とした。払込額は会社法の原則どおりに処理する。',
@@ -31,7 +32,7 @@ export default [
       halfProceeds:
         '払込額の半分ですが、会社法の原則では全額を資本金にします。',
       shiftedProceeds:
-        '¥{issuePrice}に{shareCount}株を掛けた額を、1桁少なく計算しています。',
+        '¥{issuePrice}に{shareCount}株を掛けるときに、桁を1つ間違えた金額です。',
     },
     explanation: [
       '株主から払い込まれたお金は会社の元手なので、原則として全額を資本金（純資産の増加）として貸方に記入します。',
@@ -56,7 +57,7 @@ export default [
         unappropriatedEarnings: retainedEarnings - dividend - reserve,
       };
     },
-    text: '株主総会で、繰越利益剰余金¥{retainedEarnings}のうち¥{dividend}を株主に配当し、あわせて¥{reserve}を利益準備金として積み立てることを決議した。配当金は後日支払う。',
+    text: '株主総会で、繰越利益剰余金¥{retainedEarnings}を財源に、¥{dividend}の配当と¥{reserve}の利益準備金の積立てを決議した。配当金は後日支払う。',
     entry: {
       debit: {繰越利益剰余金: 'appropriation'},
       credit: {未払配当金: 'dividend', 利益準備金: 'reserve'},
@@ -78,7 +79,8 @@ export default [
       },
     ],
     accountDistractors: {
-      資本金: {confusedWith: '利益準備金'},
+      資本金:
+        '配当も利益準備金の積立ても蓄えた利益から行うので、元手である資本金は増減しません。',
       損益: {confusedWith: '繰越利益剰余金'},
       普通預金:
         '配当金を支払うのは後日なので、決議の時点では預金は減りません。',
@@ -107,7 +109,7 @@ export default [
         dividendLessReserve: dividend - reserve,
       };
     },
-    text: '先日の株主総会で、株式{shareCount}株に対する1株あたり¥{dividendPerShare}の配当と、利益準備金¥{reserve}の積立てを決議し、記帳してある。本日、配当金の全額を普通預金口座から株主に支払った。',
+    text: '株主総会で決議した配当（{shareCount}株、1株あたり¥{dividendPerShare}）を普通預金口座から支払った。決議の仕訳は、利益準備金¥{reserve}の積立てを含めて記帳済みである。',
     entry: {debit: {未払配当金: 'dividend'}, credit: {普通預金: 'dividend'}},
     accountDistractors: {
       繰越利益剰余金: {confusedWith: '未払配当金'},

@@ -120,7 +120,7 @@ export default [
       shiftedInputTax: inputTax / 10,
       shiftedTaxPayable: outputTax - inputTax / 10,
     }),
-    text: '決算にあたり、後日納付する消費税の額を計上した。当期に仕入れなどで負担した消費税は¥{inputTax}、販売で預かった消費税は¥{outputTax}で、税抜方式で記帳している。',
+    text: '決算で、後日納付する消費税を計上した。当期に仕入れなどで負担した消費税は¥{inputTax}、販売で預かった消費税は¥{outputTax}で、記帳は税抜方式による。',
     entry: {
       debit: {仮受消費税: 'outputTax'},
       credit: {仮払消費税: 'inputTax', 未払消費税: 'taxPayable'},
@@ -160,18 +160,22 @@ export default [
       corporateTax: createRange(200_000, 900_000, 50_000),
       residentTaxPercent: [12, 14, 16, 18],
       enterpriseTaxPercent: [30, 32, 34, 36],
+      wrongMultiplier: [0.5, 2],
     },
     deriveValues: ({
       corporateTax,
       residentTaxPercent,
       enterpriseTaxPercent,
+      wrongMultiplier,
     }) => {
       const residentTax = (corporateTax * residentTaxPercent) / 100;
       const enterpriseTax = (corporateTax * enterpriseTaxPercent) / 100;
+      const total = corporateTax + residentTax + enterpriseTax;
       return {
         residentTax,
         enterpriseTax,
-        total: corporateTax + residentTax + enterpriseTax,
+        total,
+        scaledTotal: total * wrongMultiplier,
         totalWithoutEnterpriseTax: corporateTax + residentTax,
         totalWithoutResidentTax: corporateTax + enterpriseTax,
       };
@@ -190,6 +194,8 @@ export default [
     amountDistractors: {
       corporateTax:
         '法人税だけの金額ですが、「法人税等」には住民税と事業税も含めます。',
+      scaledTotal:
+        '納付額の合計を{wrongMultiplier}倍した金額ですが、半年分や1年分には換算せず、納めた額をそのまま記入します。',
       totalWithoutEnterpriseTax:
         '事業税¥{enterpriseTax}が抜けた金額ですが、事業税も「法人税等」に含めます。',
       totalWithoutResidentTax:
@@ -224,7 +230,7 @@ export default [
       isInterimPaymentRealistic: ({interimPayment, annualTax}) =>
         interimPayment >= annualTax * 0.35,
     },
-    text: '決算にあたり、税引前当期純利益¥{pretaxIncome}の{taxPercent}%を当期の法人税、住民税及び事業税として計上した。なお、期中に¥{interimPayment}を中間納付し、仮払いとして処理している。',
+    text: '決算で、税引前当期純利益¥{pretaxIncome}の{taxPercent}%を法人税、住民税及び事業税として計上した。中間納付した¥{interimPayment}は仮払いとして処理してある。',
     entry: {
       debit: {'法人税、住民税及び事業税': 'annualTax'},
       credit: {仮払法人税等: 'interimPayment', 未払法人税等: 'taxPayable'},
@@ -273,7 +279,7 @@ export default [
       totalWithAnnualTax: annualTax + consumptionTax,
       totalWithInterimPayment: interimPayment + consumptionTax,
     }),
-    text: '確定申告を行い、前期の決算で計上した法人税等と消費税の未払額を普通預金口座から納付した。前期の法人税等は¥{annualTax}（うち¥{interimPayment}は中間納付済み）、消費税の未払額は¥{consumptionTax}である。',
+    text: '確定申告で、前期末に計上した法人税等¥{annualTax}から中間納付額¥{interimPayment}を除いた残額と、消費税の未払額¥{consumptionTax}を普通預金口座から納付した。',
     entry: {
       debit: {未払法人税等: 'incomeTaxPayable', 未払消費税: 'consumptionTax'},
       credit: {普通預金: 'total'},
@@ -301,7 +307,7 @@ export default [
     explanation: [
       '前期の決算では、法人税等から中間納付額を差し引いた残りを未払法人税等に計上しています。',
       '{annualTax} − {interimPayment} = {incomeTaxPayable}',
-      '納付で義務がなくなるので、未払法人税等と未払消費税（どちらも負債の減少）を借方に、合計額の普通預金（資産の減少）を貸方に記入します。',
+      '納付で義務がなくなるので、未払法人税等と未払消費税（どちらも負債の減少）を借方に、合計額を普通預金（資産の減少）として貸方に記入します。',
       '{incomeTaxPayable} + {consumptionTax} = {total}',
     ],
   }),
