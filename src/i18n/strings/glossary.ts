@@ -1,3 +1,58 @@
-export const ja = {};
+export const ja = {
+  title: '勘定科目',
+  accountCount_one: '{{count}}科目',
+  accountCount_other: '{{count}}科目',
+  rowSubtitle: '{{reading}}',
+  element: '分類',
+  elements: {
+    asset: '資産',
+    liability: '負債',
+    equity: '純資産',
+    revenue: '収益',
+    expense: '費用',
+    other: 'その他',
+  },
+  normalSide: '通常の残高',
+  normalSides: {debit: '借方', credit: '貸方', either: '借方・貸方'},
+  emptyTitle: '該当する科目がありません',
+  emptyMessage: '科目名の一部や、ひらがなのよみでも探せます。',
+  showAll: 'すべての科目を表示',
+  confusedTitle: '間違えやすい科目',
+  noConfusedAccounts: '特に間違えやすい科目はありません。',
+  questionsTitle: 'この科目を使う問題',
+  noQuestions: '選択中の出題範囲には、正解にこの科目を使う問題はありません。',
+  sessionNote: '学習中は、ほかの問題を開けません。',
+  missingTitle: '「{{accountName}}」は収録されていません',
+  missingMessage:
+    '現在の問題では使われていない勘定科目です。解答の記録はそのまま残ります。',
+};
 
-export const en: typeof ja = {};
+export const en: typeof ja = {
+  title: 'Account',
+  accountCount_one: '{{count}} account',
+  accountCount_other: '{{count}} accounts',
+  rowSubtitle: '{{nameEn}}',
+  element: 'Element',
+  elements: {
+    asset: 'Assets',
+    liability: 'Liabilities',
+    equity: 'Equity',
+    revenue: 'Revenue',
+    expense: 'Expenses',
+    other: 'Other',
+  },
+  normalSide: 'Normal side',
+  normalSides: {debit: 'Debit', credit: 'Credit', either: 'Either side'},
+  emptyTitle: 'No matching accounts',
+  emptyMessage: 'Try part of the name, its reading or its English name.',
+  showAll: 'Show all accounts',
+  confusedTitle: 'Often confused with',
+  noConfusedAccounts: 'No account is commonly confused with this one.',
+  questionsTitle: 'Used in',
+  noQuestions:
+    'No question in your syllabus edition has this account in its answer.',
+  sessionNote: 'You can open these after the session.',
+  missingTitle: '{{accountName}} is not in the glossary',
+  missingMessage:
+    'No current question uses this account. Your past answers are kept.',
+};

@@ -1,8 +1,31 @@
-import type {ReactElement} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard, KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {TabScreen} from '../../components/TabScreen';
+import {GlossaryView} from './GlossaryView';
+import {QuestionsView} from './QuestionsView';
+import {ViewTabs, type ViewName} from './ViewTabs';
+
+const VIEW_COMPONENTS = {questions: QuestionsView, glossary: GlossaryView};
 
 export function QuestionsScreen(): ReactElement {
   const {t} = useTranslation();
-  return <TabScreen title={t('common.tabs.Questions')} />;
+  const [viewName, setViewName] = useState<ViewName>('questions');
+  const [query, setQuery] = useState('');
+  // The search field stays mounted under the next screen, and would keep the keyboard open.
+  useFocusEffect(useCallback(() => () => Keyboard.dismiss(), []));
+
+  const SelectedView = VIEW_COMPONENTS[viewName];
+  return (
+    <TabScreen
+      title={t('common.tabs.Questions')}
+      accessory={<ViewTabs selectedView={viewName} onSelect={setViewName} />}>
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <SelectedView query={query} onQueryChange={setQuery} />
+      </KeyboardAvoidingView>
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({body: {flex: 1}});
