@@ -2,8 +2,9 @@ import {defineConfig} from '@playwright/test';
 import {LAUNCH_OPTIONS} from './test/e2e/support/launchOptions';
 
 // Each port has its own build and results, so several runs can share a checkout.
+// Vite would otherwise take the second run for an accidental duplicate.
 const port = Number(process.env.E2E_PORT ?? 4179);
-const buildOptions = `--outDir ../build/e2e-${port} --logLevel warn`;
+const buildOptions = `--outDir ../build/e2e-${port} --logLevel warn --bypass-lock`;
 
 export default defineConfig({
   testDir: 'test/e2e',

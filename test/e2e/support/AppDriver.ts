@@ -29,6 +29,13 @@ export class AppDriver {
     await this.page.evaluate(() => document.fonts.ready);
   }
 
+  /** Time then advances only through `page.clock`. */
+  async launchWithPausedClock(options: PreviewOptions = {}) {
+    await this.page.clock.install({time: '2027-01-07T08:00:00+09:00'});
+    await this.launchApp(options);
+    await this.page.clock.pauseAt('2027-01-07T09:00:00+09:00');
+  }
+
   async launchWithHistory(attemptCount: number, options: PreviewOptions = {}) {
     await this.launchApp(options);
     await this.page.evaluate(
@@ -53,6 +60,15 @@ export class AppDriver {
 
   async startSession(mode: Mode) {
     await this.tapElements(`mode-${mode}`, 'start-session');
+    await expect(this.getElement('transaction-text')).toBeVisible();
+  }
+
+  async practiceQuestion(questionId: string) {
+    await this.tapElements(
+      'tab-questions',
+      `question-row-${questionId}`,
+      'practice-question',
+    );
     await expect(this.getElement('transaction-text')).toBeVisible();
   }
 
