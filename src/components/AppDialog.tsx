@@ -9,9 +9,13 @@ import {Row} from './Row';
 
 interface AppDialogProps extends PropsWithChildren {
   readonly title: string;
+  /** The children span the dialog's whole width, which fits 7 touch targets at 320 px. */
+  readonly isFullBleed?: boolean;
   readonly cancelTitle?: string;
   /** Also handles the Android back button. Without it the dialog cannot be dismissed. */
   readonly onCancel?: () => void;
+  /** Called when the platform has finished presenting the dialog. */
+  readonly onShow?: () => void;
   readonly confirmAction?: {
     readonly title: string;
     readonly onPress: () => void;
@@ -20,14 +24,18 @@ interface AppDialogProps extends PropsWithChildren {
   };
 }
 
+export const DIALOG_PADDING = 18;
+
 /** The backdrop ignores presses, so the second tap of a double tap cannot dismiss a dialog. */
 const BACKDROP_PROPS = {disabled: true, accessible: false};
 
 /** Visible while it is mounted. */
 export function AppDialog({
   title,
+  isFullBleed = false,
   cancelTitle,
   onCancel,
+  onShow,
   confirmAction,
   children,
 }: AppDialogProps): ReactElement {
@@ -38,13 +46,16 @@ export function AppDialog({
       isVisible
       aria-label={title}
       onBackdropPress={onCancel}
+      onShow={onShow}
       pressableProps={BACKDROP_PROPS}
       backdropStyle={styles.backdrop}
-      overlayStyle={styles.dialog}>
+      overlayStyle={[styles.dialog, isFullBleed && styles.fullBleedDialog]}>
       <AppText role="heading" size="title" isBold isCentered>
         {title}
       </AppText>
-      <ScrollView style={styles.body} contentContainerStyle={styles.content}>
+      <ScrollView
+        style={[styles.body, isFullBleed && styles.fullBleedBody]}
+        contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       {onCancel && (
@@ -72,9 +83,11 @@ const useStyles = createStylesHook(palette => ({
     width: '92%',
     maxWidth: 400,
     maxHeight: '88%',
-    padding: 18,
+    padding: DIALOG_PADDING,
     gap: 14,
   },
+  fullBleedDialog: {width: '97%', maxWidth: 360},
   body: {flexGrow: 0},
+  fullBleedBody: {marginHorizontal: -DIALOG_PADDING},
   content: {gap: 8},
 }));

@@ -9,7 +9,14 @@ import {Touchable, type TouchableProps} from './Touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'onPress' | 'disabled' | 'role' | 'aria-checked' | 'aria-label' | 'testID'
+  | 'onPress'
+  | 'disabled'
+  | 'role'
+  | 'aria-busy'
+  | 'aria-checked'
+  | 'aria-expanded'
+  | 'aria-label'
+  | 'testID'
 > {
   readonly title: string;
   readonly titleLineLimit?: number;
