@@ -5,23 +5,27 @@ import {EMPTY_STATS} from '../domain/stats';
 import type {HistorySummary, LearnerSnapshot} from '../services/storage/types';
 
 /** Mirrors what is stored; it changes only after a write has succeeded. */
-interface LearnerState extends HistorySummary {
+export interface LearnerState extends HistorySummary {
   readonly settings: Settings;
+  /** Changes at launch, import and reset. In between, session indexes are stable. */
+  readonly snapshotVersion: number;
 }
 
 const initialState: LearnerState = {
   settings: DEFAULT_SETTINGS,
   stats: EMPTY_STATS,
   recentSessions: [],
+  snapshotVersion: 0,
 };
 
 export const learnerSlice = createSlice({
   name: 'learner',
   initialState,
   reducers: {
-    snapshotLoaded(_state, action: PayloadAction<LearnerSnapshot>) {
+    snapshotLoaded(state, action: PayloadAction<LearnerSnapshot>) {
       const {settings, stats, recentSessions} = action.payload;
-      return {settings, stats, recentSessions};
+      const snapshotVersion = state.snapshotVersion + 1;
+      return {settings, stats, recentSessions, snapshotVersion};
     },
     settingsSaved(state, action: PayloadAction<Settings>) {
       state.settings = action.payload;
