@@ -7,9 +7,10 @@ const LOCALES = {en: enUS, ja};
 const PATTERNS = {
   full: {en: 'MMM d, y', ja: 'y年M月d日'},
   fullWithWeekday: {en: 'EEE, MMM d, y', ja: 'y年M月d日（E）'},
-  numeric: {en: 'M/d/y', ja: 'y/M/d'},
+  fullWithTime: {en: 'MMM d, y, h:mm a', ja: 'y年M月d日 H:mm'},
   monthAndDay: {en: 'MMM d', ja: 'M/d'},
   yearAndMonth: {en: 'MMMM y', ja: 'y年M月'},
+  month: {en: 'MMMM', ja: 'M月'},
   weekday: {en: 'EEE', ja: 'E'},
   time: {en: 'h:mm a', ja: 'H:mm'},
 };

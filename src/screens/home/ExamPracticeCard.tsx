@@ -6,8 +6,11 @@ import {MODE_ICONS} from '../../components/modeIcons';
 import {SectionCard} from '../../components/SectionCard';
 import type {LevelFilter} from '../../domain/content';
 import {buildDailyQueue} from '../../domain/dailyQueue';
+import {getUpcomingExamDate} from '../../domain/examDate';
 import {getMaxExamScore} from '../../domain/mockExam';
 import type {SelectionContext} from '../../domain/selection';
+import {ExamCountdown} from './ExamCountdown';
+import {ExamDateRow} from './ExamDateRow';
 
 interface ExamPracticeCardProps {
   readonly level: LevelFilter;
@@ -24,6 +27,8 @@ export function ExamPracticeCard({
   const dueCount = queue.dueQuestions.length;
   const unseenCount = queue.unseenQuestions.length;
   const lastExam = context.stats.lastExamScores[level];
+  const {settings, today} = context;
+  const examDate = getUpcomingExamDate(settings, today);
   const rows = [
     {
       mode: 'dailyReview',
@@ -45,7 +50,18 @@ export function ExamPracticeCard({
     },
   ] as const;
   return (
-    <SectionCard isList title={t('home.examPractice')}>
+    <SectionCard
+      isList
+      title={t('home.examPractice')}
+      accessory={
+        examDate !== null && (
+          <ExamCountdown
+            testID="exam-countdown"
+            examDate={examDate}
+            today={today}
+          />
+        )
+      }>
       {rows.map(({mode, value}) => (
         <ListRow
           key={mode}
@@ -56,6 +72,7 @@ export function ExamPracticeCard({
           onPress={() => navigation.navigate('ModeSetup', {mode})}
         />
       ))}
+      <ExamDateRow examDate={settings.examDate} today={today} />
     </SectionCard>
   );
 }

@@ -1,0 +1,112 @@
+import {useDeferredValue, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {LoadingIndicator} from '../../components/LoadingIndicator';
+import {Row} from '../../components/Row';
+import {useAppSelector} from '../../store/hooks';
+import type {LearnerState} from '../../store/learnerSlice';
+import {selectToday} from '../../store/selectors';
+import {
+  CARD_PADDING,
+  CARD_RADIUS,
+  COLUMN_STYLE,
+  PAGE_MARGIN,
+} from '../../theme/metrics';
+import {createStylesHook} from '../../theme/styles';
+import {formatNumber} from '../../utils/format';
+import {HistoryCards} from './HistoryCards';
+import {ReadErrorRow} from './ReadErrorRow';
+import {SessionRow} from './SessionRow';
+import {useSessionPages} from './useSessionPages';
+
+interface HistoryListProps {
+  readonly learner: LearnerState;
+}
+
+/** The whole page is one virtualized list, whose header holds the cards. */
+export function HistoryList({learner}: HistoryListProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const today = useAppSelector(selectToday);
+  const {sessions, hasOlderSessions, status, loadOlderSessions} =
+    useSessionPages(learner);
+  // The calendar and the sessions start off screen, so they skip the first paint.
+  const hasPainted = useDeferredValue(true, false);
+  const canLoad = hasPainted && hasOlderSessions && status === 'idle';
+  const {sessionCount} = learner.stats;
+  return (
+    <FlatList
+      testID="history-list"
+      data={hasPainted ? sessions : []}
+      initialNumToRender={6}
+      windowSize={5}
+      contentContainerStyle={styles.page}
+      onEndReached={canLoad ? loadOlderSessions : undefined}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <HistoryCards
+            learner={learner}
+            today={today}
+            hasCalendar={hasPainted}
+          />
+          <Row style={[styles.cardSegment, styles.cardTop]}>
+            <AppText role="heading" size="large" isBold style={styles.title}>
+              {t('history.sessionsTitle')}
+            </AppText>
+            <AppText testID="session-count" size="caption" color="secondary">
+              {t('history.sessionCount', {
+                count: sessionCount,
+                formattedCount: formatNumber(sessionCount),
+              })}
+            </AppText>
+          </Row>
+        </View>
+      }
+      renderItem={({item, index}) => (
+        <View style={styles.cardSegment}>
+          <SessionRow
+            testID={`session-row-${item.id}`}
+            session={item}
+            today={today}
+            isLast={index === sessionCount - 1}
+          />
+        </View>
+      )}
+      ListFooterComponent={
+        <View style={[styles.cardSegment, styles.cardBottom]}>
+          {status === 'loading' && <LoadingIndicator />}
+          {status === 'failed' && <ReadErrorRow onRetry={loadOlderSessions} />}
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  page: {...COLUMN_STYLE, padding: PAGE_MARGIN},
+  header: {gap: PAGE_MARGIN},
+  title: {flex: 1},
+  // Virtualized rows share no parent, so each draws its own part of the card.
+  cardSegment: {
+    paddingHorizontal: CARD_PADDING,
+    backgroundColor: palette.card,
+    borderColor: palette.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  cardTop: {
+    paddingTop: 12,
+    paddingBottom: 2,
+    borderTopWidth: 1,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+  },
+  cardBottom: {
+    minHeight: CARD_RADIUS,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+  },
+}));
