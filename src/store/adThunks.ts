@@ -1,3 +1,4 @@
+import {withTimeout} from '../utils/withTimeout';
 import {adStateStored, bannerStatusChanged} from './adsSlice';
 import type {AppThunk} from './createAppStore';
 import {runWrite} from './runWrite';
@@ -26,18 +27,28 @@ function requestConsent(): AppThunk<Promise<void>> {
   };
 }
 
+/** Resolves at the provider's first event or at the timeout. */
+function loadBanner(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, {adBanner}) => {
+    const isTrackingAllowed = getState().ads.trackingStatus === 'granted';
+    let removeListener: (() => void) | undefined;
+    const firstEvent = new Promise(resolve => {
+      removeListener = adBanner.addListener(resolve);
+      adBanner.load({isTrackingAllowed});
+    });
+    await withTimeout(firstEvent, AD_LOAD_TIMEOUT_MS, null).finally(
+      removeListener,
+    );
+  };
+}
+
 /** Only the tab screens call this, so the consent prompt never interrupts a drill. */
 export function requestBanner(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {adBanner}) => {
+  return async (dispatch, getState) => {
     const {bannerStatus, trackingStatus} = getState().ads;
     if (selectAreAdsRemoved(getState()) || bannerStatus !== 'empty') {
       return;
     }
-    const cancelRequest = (): void => {
-      if (getState().ads.bannerStatus === 'loading') {
-        dispatch(bannerStatusChanged('empty'));
-      }
-    };
     dispatch(bannerStatusChanged('loading'));
     try {
       if (trackingStatus === 'notAsked') {
@@ -45,12 +56,13 @@ export function requestBanner(): AppThunk<Promise<void>> {
       }
       // A purchase may have completed while the prompt was open.
       if (!selectAreAdsRemoved(getState())) {
-        const isTrackingAllowed = getState().ads.trackingStatus === 'granted';
-        adBanner.load({isTrackingAllowed});
-        setTimeout(cancelRequest, AD_LOAD_TIMEOUT_MS);
+        await dispatch(loadBanner());
       }
     } catch {
-      cancelRequest();
+      // A provider error equals a `failed` event: the next tab focus retries.
+    }
+    if (getState().ads.bannerStatus === 'loading') {
+      dispatch(bannerStatusChanged('empty'));
     }
   };
 }

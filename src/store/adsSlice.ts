@@ -3,14 +3,18 @@ import type {AdState} from '../domain/adState';
 
 type BannerStatus = 'empty' | 'loading' | 'loaded';
 
+export type BillingRequest = 'buy' | 'restore';
+
 interface AdsState extends AdState {
   readonly bannerStatus: BannerStatus;
+  readonly pendingBillingRequest: BillingRequest | null;
 }
 
 const initialState: AdsState = {
   entitlement: null,
   trackingStatus: 'notAsked',
   bannerStatus: 'empty',
+  pendingBillingRequest: null,
 };
 
 export const adsSlice = createSlice({
@@ -23,7 +27,18 @@ export const adsSlice = createSlice({
     bannerStatusChanged(state, action: PayloadAction<BannerStatus>) {
       state.bannerStatus = action.payload;
     },
+    billingRequestStarted(state, action: PayloadAction<BillingRequest>) {
+      state.pendingBillingRequest = action.payload;
+    },
+    billingRequestEnded(state) {
+      state.pendingBillingRequest = null;
+    },
   },
 });
 
-export const {adStateStored, bannerStatusChanged} = adsSlice.actions;
+export const {
+  adStateStored,
+  bannerStatusChanged,
+  billingRequestStarted,
+  billingRequestEnded,
+} = adsSlice.actions;

@@ -1,18 +1,128 @@
+import {toLocalDate} from '../domain/localDate';
 import type {SessionRecord} from '../domain/session';
-import type {ProgressListener} from '../services/storage/types';
+import type {Stats} from '../domain/statsSchema';
+import {
+  BackupError,
+  type BackupErrorReason,
+} from '../services/backup/backupError';
+import {readBackup, type Backup} from '../services/backup/readBackup';
+import {serializeBackup} from '../services/backup/serializeBackup';
+import type {
+  LearnerSnapshot,
+  ProgressListener,
+} from '../services/storage/types';
 import type {AppThunk} from './createAppStore';
 import {snapshotLoaded} from './learnerSlice';
-import {runWrite} from './runWrite';
+import {selectStats} from './selectors';
+
+export interface HistoryCounts {
+  readonly sessionCount: number;
+  readonly attemptCount: number;
+}
+
+export type BackupResult =
+  | {kind: 'exported'; fileName: string; counts: HistoryCounts}
+  | {kind: 'nothingToExport' | 'exportCancelled'}
+  | {kind: 'exportFailed'; reason: 'readFailed' | 'tooLarge' | 'writeFailed'}
+  | {kind: 'validated'; backup: Backup}
+  | {kind: 'imported'; addedCounts: HistoryCounts; hasDataLoss: boolean}
+  | {kind: 'nothingToImport' | 'importCancelled'}
+  | {kind: 'importFailed'; reason: BackupErrorReason | 'storageFailed'};
+
+function createImportFailure(
+  error: unknown,
+  defaultReason: 'unreadable' | 'storageFailed',
+): BackupResult {
+  const reason = error instanceof BackupError ? error.reason : defaultReason;
+  return {kind: 'importFailed', reason};
+}
+
+function createImportResult(
+  previousStats: Stats,
+  {stats, hasDataLoss}: LearnerSnapshot,
+): BackupResult {
+  // The repository returns the same `stats` object when it wrote nothing.
+  if (stats === previousStats) {
+    return {kind: 'nothingToImport'};
+  }
+  // With `hasDataLoss`, the rebuilt totals can be lower than the previous ones.
+  const addedCounts = {
+    sessionCount: Math.max(0, stats.sessionCount - previousStats.sessionCount),
+    attemptCount: Math.max(
+      0,
+      stats.totals.attempts - previousStats.totals.attempts,
+    ),
+  };
+  return {kind: 'imported', addedCounts, hasDataLoss};
+}
+
+export function exportBackup(
+  onProgress: ProgressListener,
+): AppThunk<Promise<BackupResult>> {
+  return async (_dispatch, _getState, services) => {
+    const records = await services.learnerRepository
+      .readAllRecords(onProgress)
+      .catch(() => null);
+    if (records === null) {
+      return {kind: 'exportFailed', reason: 'readFailed'};
+    }
+    if (records.length === 0) {
+      return {kind: 'nothingToExport'};
+    }
+    const now = services.clock.getCurrentDate();
+    const fileName = `shiwakefuda-${toLocalDate(now)}.json`;
+    const counts = {
+      sessionCount: records.length,
+      attemptCount: records.reduce(
+        (sum, {attempts}) => sum + attempts.length,
+        0,
+      ),
+    };
+    try {
+      const text = serializeBackup(records, now);
+      return (await services.backupFiles.saveFile(fileName, text)) === 'saved'
+        ? {kind: 'exported', fileName, counts}
+        : {kind: 'exportCancelled'};
+    } catch (error) {
+      const reason = error instanceof BackupError ? 'tooLarge' : 'writeFailed';
+      return {kind: 'exportFailed', reason};
+    }
+  };
+}
+
+/** Opens the file picker and validates the selected file. Writes nothing. */
+export function pickBackup(
+  onProgress: ProgressListener,
+): AppThunk<Promise<BackupResult>> {
+  return async (_dispatch, _getState, {backupFiles}) => {
+    try {
+      const file = await backupFiles.pickFile();
+      return file
+        ? {kind: 'validated', backup: await readBackup(file, onProgress)}
+        : {kind: 'importCancelled'};
+    } catch (error) {
+      return createImportFailure(error, 'unreadable');
+    }
+  };
+}
 
 /** Merges a backup's `records` into the history. Resolves with whether they were stored. */
 export function importBackup(
   records: readonly SessionRecord[],
   onProgress: ProgressListener,
+  onResult?: (result: BackupResult) => void,
 ): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, {learnerRepository}) =>
-    dispatch(
-      runWrite(learnerRepository.importRecords(records, onProgress), snapshot =>
-        dispatch(snapshotLoaded(snapshot)),
-      ),
+  return (dispatch, getState, {learnerRepository}) =>
+    learnerRepository.importRecords(records, onProgress).then(
+      snapshot => {
+        const previousStats = selectStats(getState());
+        dispatch(snapshotLoaded(snapshot));
+        onResult?.(createImportResult(previousStats, snapshot));
+        return true;
+      },
+      (error: unknown) => {
+        onResult?.(createImportFailure(error, 'storageFailed'));
+        return false;
+      },
     );
 }

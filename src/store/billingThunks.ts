@@ -1,7 +1,12 @@
 import {AD_REMOVAL_PRODUCT_ID} from '../domain/adState';
 import type {PurchaseResult} from '../services/types';
 import {withTimeout} from '../utils/withTimeout';
-import {adStateStored} from './adsSlice';
+import {
+  adStateStored,
+  billingRequestEnded,
+  billingRequestStarted,
+  type BillingRequest,
+} from './adsSlice';
 import {noticeShown} from './appSlice';
 import type {AppThunk} from './createAppStore';
 import {runWrite} from './runWrite';
@@ -26,44 +31,47 @@ function grantEntitlement(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** A success grants the entitlement even after the timeout: a payment sheet can stay open longer. */
-function settlePurchase(
-  request: Promise<PurchaseResult>,
+function sendBillingRequest(
+  request: BillingRequest,
 ): AppThunk<Promise<PurchaseResult>> {
-  return async dispatch => {
-    const settlement = request.then(
-      async result => {
-        if (result === 'success') {
-          await dispatch(grantEntitlement());
-        }
-        return result;
-      },
-      (): PurchaseResult => 'unavailable',
-    );
-    const result = await withTimeout(
-      settlement,
-      STORE_TIMEOUT_MS,
-      'unavailable',
-    );
-    if (result === 'unavailable') {
-      dispatch(noticeShown({messageKey: 'storeUnavailable', isError: true}));
+  return async (dispatch, _getState, {billing}) => {
+    const result = await (request === 'buy'
+      ? billing.buy(AD_REMOVAL_PRODUCT_ID)
+      : billing.restore());
+    if (result === 'success') {
+      await dispatch(grantEntitlement());
     }
     return result;
   };
 }
 
-export function buyAdRemoval(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {billing}) => {
-    await dispatch(settlePurchase(billing.buy(AD_REMOVAL_PRODUCT_ID)));
-  };
-}
-
-export function restorePurchase(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {billing}) => {
-    if ((await dispatch(settlePurchase(billing.restore()))) === 'cancelled') {
+/** The timeout does not cancel `request`: a payment sheet can stay open longer and still succeed. */
+function runBillingRequest(request: BillingRequest): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (getState().ads.pendingBillingRequest !== null) {
+      return;
+    }
+    dispatch(billingRequestStarted(request));
+    const result = await withTimeout(
+      dispatch(sendBillingRequest(request)),
+      STORE_TIMEOUT_MS,
+      'unavailable',
+    ).catch((): PurchaseResult => 'unavailable');
+    dispatch(billingRequestEnded());
+    if (result === 'unavailable') {
+      dispatch(noticeShown({messageKey: 'storeUnavailable', isError: true}));
+    } else if (result === 'cancelled' && request === 'restore') {
       dispatch(noticeShown({messageKey: 'nothingRestored', isError: false}));
     }
   };
+}
+
+export function buyAdRemoval(): AppThunk<Promise<void>> {
+  return runBillingRequest('buy');
+}
+
+export function restorePurchase(): AppThunk<Promise<void>> {
+  return runBillingRequest('restore');
 }
 
 /** Resolves with null when the store fails or does not answer in time. */
