@@ -13,9 +13,9 @@ export const ja = {
   practiceLabel: '答えを見ずに解く：{{transactionText}}',
   emptyTitle: '該当する問題がありません',
   emptyMessages: {
-    search: 'ことばを短くするか、条件を変えてお試しください。',
-    missed: '最後の解答が不正解だった問題が、ここに並びます。',
-    unseen: 'この範囲の問題は、すべて解答済みです。',
+    search: '検索語や条件を変えてください。',
+    missed: '前回間違えた問題がここに並びます。',
+    unseen: 'この範囲はすべて解答済みです。',
   },
   showAll: 'すべての問題を表示',
   detailTitle: '問題と解説',

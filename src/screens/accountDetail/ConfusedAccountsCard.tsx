@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
-import {ListRow} from '../../components/ListRow';
+import {Icon} from '../../components/Icon';
+import {Row} from '../../components/Row';
 import {SectionCard} from '../../components/SectionCard';
+import {Touchable} from '../../components/Touchable';
 import {useQuestions} from '../../context/contentHooks';
 import type {Account} from '../../domain/content';
 import {listConfusedAccountsInUse} from '../../domain/glossary';
+import {createStylesHook} from '../../theme/styles';
 
 interface ConfusedAccountsCardProps {
   readonly account: Account;
@@ -17,27 +20,33 @@ export function ConfusedAccountsCard({
   onSelect,
 }: ConfusedAccountsCardProps): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const confusedAccounts = listConfusedAccountsInUse(account, useQuestions());
-  const isEmpty = confusedAccounts.length === 0;
   return (
-    <SectionCard
-      testID="confused-accounts"
-      isList={!isEmpty}
-      title={t('glossary.confusedTitle')}>
-      {confusedAccounts.map(({account: accountName, note}, index) => (
-        <ListRow
+    <SectionCard testID="confused-accounts" title={t('glossary.confusedTitle')}>
+      {confusedAccounts.map(({account: accountName, note}) => (
+        <Touchable
           key={accountName}
           testID={`confused-account-${accountName}`}
-          icon="swap-horizontal"
-          title={accountName}
-          subtitle={note}
-          isLast={index === confusedAccounts.length - 1}
-          onPress={() => onSelect(accountName)}
-        />
+          style={styles.row}
+          onPress={() => onSelect(accountName)}>
+          <Row>
+            <AppText isBold color="primary" style={styles.name}>
+              {accountName}
+            </AppText>
+            <Icon name="chevron-right" color="secondary" size={22} />
+          </Row>
+          <AppText>{note}</AppText>
+        </Touchable>
       ))}
-      {isEmpty && (
+      {confusedAccounts.length === 0 && (
         <AppText color="secondary">{t('glossary.noConfusedAccounts')}</AppText>
       )}
     </SectionCard>
   );
 }
+
+const useStyles = createStylesHook(palette => ({
+  row: {paddingTop: 8, borderTopColor: palette.border, borderTopWidth: 1},
+  name: {flex: 1},
+}));

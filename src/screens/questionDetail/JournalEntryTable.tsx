@@ -16,42 +16,62 @@ export function JournalEntryTable({
 }: JournalEntryTableProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const linesBySide = {
+    debit: lines.filter(({side}) => side === 'debit'),
+    credit: lines.filter(({side}) => side === 'credit'),
+  };
+  const rowCount = Math.max(
+    linesBySide.debit.length,
+    linesBySide.credit.length,
+  );
   return (
-    <View testID="correct-entry" style={styles.table}>
-      {SIDES.map(side => (
-        <View
-          key={side}
-          testID={`entry-${side}`}
-          style={[styles.column, side === 'credit' && styles.creditColumn]}>
-          <AppText isBold isCentered color="secondary" style={styles.heading}>
-            {t(`common.sides.${side}`)}
-          </AppText>
-          <View style={styles.lines}>
-            {lines
-              .filter(line => line.side === side)
-              .map((line, index) => (
-                <EntryLine key={index} line={line} />
-              ))}
+    <View testID="correct-entry">
+      <View style={[styles.row, styles.headerRow]}>
+        {SIDES.map(side => (
+          <View key={side} style={styles[side]}>
+            <AppText isBold isCentered color="secondary">
+              {t(`common.sides.${side}`)}
+            </AppText>
           </View>
+        ))}
+      </View>
+      {Array.from({length: rowCount}, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {SIDES.map(side => {
+            const line = linesBySide[side][rowIndex];
+            return (
+              <View
+                key={side}
+                testID={`entry-cell-${side}-${rowIndex}`}
+                style={styles[side]}>
+                {line && <EntryLine line={line} />}
+              </View>
+            );
+          })}
         </View>
       ))}
     </View>
   );
 }
 
-const useStyles = createStylesHook(palette => ({
-  table: {
-    flexDirection: 'row',
-    borderBottomColor: palette.border,
-    borderBottomWidth: 1,
-  },
-  column: {flex: 1},
-  creditColumn: {borderLeftColor: palette.outline, borderLeftWidth: 1},
-  heading: {
-    paddingVertical: 3,
-    backgroundColor: palette.background,
-    borderBottomColor: palette.outline,
-    borderBottomWidth: 1,
-  },
-  lines: {paddingHorizontal: 4},
-}));
+const useStyles = createStylesHook(palette => {
+  const cell = {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    paddingVertical: 2,
+  } as const;
+  return {
+    row: {
+      flexDirection: 'row',
+      borderBottomColor: palette.border,
+      borderBottomWidth: 1,
+    },
+    headerRow: {
+      backgroundColor: palette.background,
+      borderBottomColor: palette.outline,
+    },
+    debit: cell,
+    credit: {...cell, borderLeftColor: palette.outline, borderLeftWidth: 1},
+  };
+});

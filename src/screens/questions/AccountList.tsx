@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {CardSectionList} from '../../components/questions/CardSectionList';
 import {ACCOUNT_ELEMENTS, type Account} from '../../domain/content';
+import {PAGE_MARGIN} from '../../theme/metrics';
 import type {QueryProps} from './SearchField';
 
 interface AccountRowProps {
@@ -77,4 +78,4 @@ export const AccountList = memo(function AccountListView({
   );
 });
 
-const styles = StyleSheet.create({spacer: {height: 5}});
+const styles = StyleSheet.create({spacer: {height: PAGE_MARGIN / 2}});

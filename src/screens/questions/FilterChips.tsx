@@ -5,13 +5,13 @@ import {AppText} from '../../components/AppText';
 import {Row} from '../../components/Row';
 import {Touchable} from '../../components/Touchable';
 import type {LevelFilter} from '../../domain/content';
-import {MIN_TOUCH_SIZE} from '../../theme/metrics';
+import {MIN_TOUCH_SIZE, PAGE_MARGIN} from '../../theme/metrics';
 import {createStylesHook, getSurfaceStyle} from '../../theme/styles';
 
 const LEVEL_OPTIONS = ['3', '2'] as const;
 const RESULT_OPTIONS = ['missed', 'unseen'] as const;
 
-export interface QuestionFilter {
+interface QuestionFilter {
   readonly level: LevelFilter;
   /** Null accepts every result. */
   readonly lastResult: (typeof RESULT_OPTIONS)[number] | null;
@@ -43,15 +43,15 @@ function Chip({title, isSelected, onChange, testID}: ChipProps): ReactElement {
   );
 }
 
-interface FilterChipsProps {
+export interface FilterProps {
   readonly filter: QuestionFilter;
-  readonly onChange: (filter: QuestionFilter) => void;
+  readonly onFilterChange: (filter: QuestionFilter) => void;
 }
 
 export function FilterChips({
   filter,
-  onChange,
-}: FilterChipsProps): ReactElement {
+  onFilterChange,
+}: FilterProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -66,7 +66,7 @@ export function FilterChips({
           title={t(`common.levels.${level}`)}
           isSelected={filter.level === level}
           onChange={isSelected =>
-            onChange({...filter, level: isSelected ? level : 'both'})
+            onFilterChange({...filter, level: isSelected ? level : 'both'})
           }
         />
       ))}
@@ -78,7 +78,10 @@ export function FilterChips({
           title={t(`questions.filters.${lastResult}`)}
           isSelected={filter.lastResult === lastResult}
           onChange={isSelected =>
-            onChange({...filter, lastResult: isSelected ? lastResult : null})
+            onFilterChange({
+              ...filter,
+              lastResult: isSelected ? lastResult : null,
+            })
           }
         />
       ))}
@@ -87,7 +90,12 @@ export function FilterChips({
 }
 
 const useStyles = createStylesHook(palette => ({
-  chips: {flexWrap: 'wrap', rowGap: 0, columnGap: 6, marginBottom: 5},
+  chips: {
+    flexWrap: 'wrap',
+    rowGap: 0,
+    columnGap: 6,
+    marginBottom: PAGE_MARGIN / 2,
+  },
   chip: {
     ...getSurfaceStyle(palette),
     minWidth: MIN_TOUCH_SIZE,

@@ -9,15 +9,13 @@ import {useTopicNameGetter, useTopics} from '../../context/contentHooks';
 import type {Question} from '../../domain/content';
 import {getLastResult} from '../../domain/lastResult';
 import type {Stats} from '../../domain/statsSchema';
-import {DEFAULT_FILTER, FilterChips, type QuestionFilter} from './FilterChips';
+import {DEFAULT_FILTER, FilterChips, type FilterProps} from './FilterChips';
 import type {QueryProps} from './SearchField';
 
-interface QuestionListProps extends QueryProps {
+interface QuestionListProps extends QueryProps, FilterProps {
   /** The questions that match `query` and `filter`. */
   readonly questions: readonly Question[];
   readonly stats: Stats;
-  readonly filter: QuestionFilter;
-  readonly onFilterChange: (filter: QuestionFilter) => void;
 }
 
 export const QuestionList = memo(function QuestionListView({
@@ -62,7 +60,7 @@ export const QuestionList = memo(function QuestionListView({
             onPractice={startPractice}
           />
         )}
-        header={<FilterChips filter={filter} onChange={onFilterChange} />}
+        header={<FilterChips filter={filter} onFilterChange={onFilterChange} />}
         emptyState={
           <EmptyState
             testID="questions-empty"

@@ -3,26 +3,34 @@ import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {TabScreen} from '../../components/TabScreen';
+import {DEFAULT_FILTER} from './FilterChips';
 import {GlossaryView} from './GlossaryView';
 import {QuestionsView} from './QuestionsView';
 import {ViewTabs, type ViewName} from './ViewTabs';
-
-const VIEW_COMPONENTS = {questions: QuestionsView, glossary: GlossaryView};
 
 export function QuestionsScreen(): ReactElement {
   const {t} = useTranslation();
   const [viewName, setViewName] = useState<ViewName>('questions');
   const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
   // The search field stays mounted under the next screen, and would keep the keyboard open.
   useFocusEffect(useCallback(() => () => Keyboard.dismiss(), []));
 
-  const SelectedView = VIEW_COMPONENTS[viewName];
   return (
     <TabScreen
       title={t('common.tabs.Questions')}
       accessory={<ViewTabs selectedView={viewName} onSelect={setViewName} />}>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <SelectedView query={query} onQueryChange={setQuery} />
+        {viewName === 'questions' ? (
+          <QuestionsView
+            query={query}
+            onQueryChange={setQuery}
+            filter={filter}
+            onFilterChange={setFilter}
+          />
+        ) : (
+          <GlossaryView query={query} onQueryChange={setQuery} />
+        )}
       </KeyboardAvoidingView>
     </TabScreen>
   );

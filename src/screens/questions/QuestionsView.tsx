@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useQuestions, useTopics} from '../../context/contentHooks';
 import {useServices} from '../../context/ServicesContext';
@@ -7,20 +7,21 @@ import {getLastResult} from '../../domain/lastResult';
 import {createQuestionSearch} from '../../domain/search';
 import {filterQuestions} from '../../domain/selection';
 import {selectStats} from '../../store/selectors';
-import {DEFAULT_FILTER} from './FilterChips';
+import type {FilterProps} from './FilterChips';
 import {QuestionList} from './QuestionList';
 import {SearchField, type QueryProps} from './SearchField';
 
 export function QuestionsView({
   query,
   onQueryChange,
-}: QueryProps): ReactElement {
+  filter,
+  onFilterChange,
+}: QueryProps & FilterProps): ReactElement {
   const {t} = useTranslation();
   const {questionBank} = useServices();
   const editionQuestions = useQuestions();
   const topics = useTopics();
   const stats = useFocusedSelector(selectStats);
-  const [filter, setFilter] = useState(DEFAULT_FILTER);
   // A keystroke renders the field first, and the memoized list in an interruptible pass.
   const deferredQuery = useDeferredValue(query);
 
@@ -51,7 +52,7 @@ export function QuestionsView({
         questions={questions}
         stats={stats}
         filter={filter}
-        onFilterChange={setFilter}
+        onFilterChange={onFilterChange}
         query={deferredQuery}
         onQueryChange={onQueryChange}
       />

@@ -5,7 +5,12 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {useAnnouncement} from '../../components/useAnnouncement';
-import {FONT_FAMILY, MIN_TOUCH_SIZE, PAGE_STYLE} from '../../theme/metrics';
+import {
+  FONT_FAMILY,
+  MIN_TOUCH_SIZE,
+  PAGE_MARGIN,
+  PAGE_STYLE,
+} from '../../theme/metrics';
 import {
   createStylesHook,
   getSurfaceStyle,
@@ -85,7 +90,7 @@ export function SearchField({
 }
 
 const useStyles = createStylesHook(palette => ({
-  container: {...PAGE_STYLE, paddingBottom: 5},
+  container: {...PAGE_STYLE, paddingBottom: PAGE_MARGIN / 2},
   field: {
     ...getSurfaceStyle(palette),
     flexDirection: 'row',
