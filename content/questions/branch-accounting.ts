@@ -58,7 +58,7 @@ export default [
         profitWithReversedSign: operatingProfit - adjustment,
       };
     },
-    text: '本支店の損益を合算するため、本店は支店の純損益を計上した。支店の損益は、売上総利益¥{grossProfit}、販売費及び一般管理費¥{operatingExpenses}、{nonOperatingLabel}¥{nonOperatingAmount}だけである。',
+    text: '資本振替に先立ち、本店は支店の純損益を計上した（総合損益勘定は設けない）。支店の損益は、売上総利益¥{grossProfit}、販売費及び一般管理費¥{operatingExpenses}、{nonOperatingLabel}¥{nonOperatingAmount}だけである。',
     entry: {debit: {支店: 'profit'}, credit: {損益: 'profit'}},
     accountDistractors: {
       本店: {confusedWith: '支店'},

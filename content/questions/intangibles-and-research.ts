@@ -15,7 +15,7 @@ export default [
       totalWithoutSalaries: materials + equipment,
       totalWithoutMaterials: salaries + equipment,
     }),
-    text: '新技術の研究員の給料¥{salaries}と実験用の消耗品代¥{materials}を普通預金口座から支払い、この研究にしか使えない機器¥{equipment}を翌月払いで購入した。',
+    text: '新技術の研究のため、研究員の給料¥{salaries}と実験用の消耗品代¥{materials}を普通預金口座から支払い、この研究にしか使えない機器¥{equipment}を翌月払いで購入した。',
     entry: {
       debit: {研究開発費: 'total'},
       credit: {普通預金: 'payment', 未払金: 'equipment'},

@@ -260,7 +260,7 @@ export default [
         proceedsAfterShiftedLoss: receivable - shiftedLoss,
       };
     },
-    text: '売掛金¥{balance}のうち¥{receivable}を買戻し義務なしで売却し、その{discountPercent}%を差し引かれた残額が普通預金口座に入金された。',
+    text: '売掛金¥{balance}のうち¥{receivable}を買戻し義務なしで売却し、売却額の{discountPercent}%を差し引かれた残額が普通預金口座に入金された。',
     entry: {
       debit: {普通預金: 'proceeds', 売掛債権売却損: 'loss'},
       credit: {売掛金: 'receivable'},

@@ -57,7 +57,7 @@ export default [
         unappropriatedEarnings: retainedEarnings - dividend - reserve,
       };
     },
-    text: '株主総会で、繰越利益剰余金¥{retainedEarnings}を財源に、¥{dividend}の配当と¥{reserve}の利益準備金の積立てを決議した。配当金は後日支払う。',
+    text: '株主総会で、繰越利益剰余金（残高¥{retainedEarnings}）から、¥{dividend}の配当と¥{reserve}の利益準備金の積立てを決議した。配当金は後日支払う。',
     entry: {
       debit: {繰越利益剰余金: 'appropriation'},
       credit: {未払配当金: 'dividend', 利益準備金: 'reserve'},

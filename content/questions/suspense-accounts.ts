@@ -117,7 +117,7 @@ export default [
         receiptPlusDeposit: receipt + deposit,
       };
     },
-    text: '内容不明のまま記帳していた振込入金¥{receipt}は、来月引き渡す商品¥{orderPrice}の手付金（代金の{depositPercent}%）と、掛け代金の回収額の合計であると判明した。',
+    text: '内容不明のまま記帳していた振込入金¥{receipt}は、来月引き渡す商品の代金¥{orderPrice}の{depositPercent}%にあたる手付金と、掛け代金の回収額であると判明した。',
     entry: {
       debit: {仮受金: 'receipt'},
       credit: {売掛金: 'collection', 前受金: 'deposit'},
