@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 const DOUBLE_TAP_RADIUS = 32;
@@ -14,6 +14,18 @@ const DOUBLE_TAP_RADIUS = 32;
 interface TapPoint {
   readonly pageX: number;
   readonly pageY: number;
+}
+
+interface Blocker {
+  readonly tap: TapPoint;
+  readonly position: {readonly left: number; readonly top: number};
+}
+
+function areTapsClose(first: TapPoint, second: TapPoint): boolean {
+  return (
+    Math.abs(first.pageX - second.pageX) <= DOUBLE_TAP_RADIUS &&
+    Math.abs(first.pageY - second.pageY) <= DOUBLE_TAP_RADIUS
+  );
 }
 
 interface DoubleTapGuardProps extends PropsWithChildren {
@@ -29,34 +41,35 @@ export function DoubleTapGuard({
   screenKey,
   children,
 }: DoubleTapGuardProps): ReactElement {
-  const lastTapRef = useRef<TapPoint | null>(null);
   const containerRef = useRef<View>(null);
-  const [blockerPosition, setBlockerPosition] = useState<ViewStyle | null>(
-    null,
-  );
+  const lastTapRef = useRef<TapPoint | null>(null);
+  const [blocker, setBlocker] = useState<Blocker | null>(null);
 
   useLayoutEffect(() => {
     const tap = lastTapRef.current;
     lastTapRef.current = null;
-    const origin = tap && containerRef.current?.getBoundingClientRect();
-    if (!tap || !origin) {
-      return;
+    if (tap && containerRef.current) {
+      const {x, y} = containerRef.current.getBoundingClientRect();
+      setBlocker({tap, position: {left: tap.pageX - x, top: tap.pageY - y}});
     }
-    setBlockerPosition({left: tap.pageX - origin.x, top: tap.pageY - origin.y});
   }, [screenKey]);
 
   useEffect(() => {
-    if (blockerPosition) {
+    if (blocker) {
       const timerId = setTimeout(
-        () => setBlockerPosition(null),
+        () => setBlocker(null),
         DOUBLE_TAP_INTERVAL_MS,
       );
       return () => clearTimeout(timerId);
     }
-  }, [blockerPosition]);
+  }, [blocker]);
 
   function recordTap({nativeEvent}: {nativeEvent: TapPoint}): boolean {
-    lastTapRef.current = {pageX: nativeEvent.pageX, pageY: nativeEvent.pageY};
+    const tap = {pageX: nativeEvent.pageX, pageY: nativeEvent.pageY};
+    lastTapRef.current = tap;
+    if (blocker && !areTapsClose(blocker.tap, tap)) {
+      setBlocker(null);
+    }
     return false;
   }
 
@@ -68,8 +81,8 @@ export function DoubleTapGuard({
       // In a browser, only pointer events bubble out of a dialog.
       onPointerDown={recordTap}>
       {children}
-      {blockerPosition && (
-        <View collapsable={false} style={[styles.blocker, blockerPosition]} />
+      {blocker && (
+        <View collapsable={false} style={[styles.blocker, blocker.position]} />
       )}
     </View>
   );

@@ -4,8 +4,13 @@ import {SIDES, swapSide, type JournalLine} from '../../../src/domain/journal';
 import type {Mode} from '../../../src/domain/session';
 import {findVariantByText} from '../../bundledQuestions';
 
+/** Longer than the double-tap interval, and too short to change the countdown. */
+const READING_TIME_MS = 400;
+
 /** Operates the app through its screens, as a learner does. */
 export class AppDriver {
+  private isClockPaused = false;
+
   constructor(readonly page: Page) {}
 
   /** Covered screens and inactive tabs stay mounted, so only visible elements match. */
@@ -34,6 +39,7 @@ export class AppDriver {
     await this.page.clock.install({time: '2027-01-07T08:00:00+09:00'});
     await this.launchApp(options);
     await this.page.clock.pauseAt('2027-01-07T09:00:00+09:00');
+    this.isClockPaused = true;
   }
 
   async launchWithHistory(attemptCount: number, options: PreviewOptions = {}) {
@@ -90,6 +96,9 @@ export class AppDriver {
     lines: readonly JournalLine[],
     input: 'cards' | 'keypad' = 'cards',
   ) {
+    if (this.isClockPaused) {
+      await this.page.clock.fastForward(READING_TIME_MS);
+    }
     for (const side of SIDES) {
       if (side === 'credit') {
         await this.tapElements('side-credit');
