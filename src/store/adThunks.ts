@@ -27,16 +27,23 @@ function requestConsent(): AppThunk<Promise<void>> {
   };
 }
 
-/** Resolves at the provider's first event or at the timeout. */
-function loadBanner(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, {adBanner}) => {
+/** Resolves with whether the provider emitted an event before the timeout. */
+function loadBanner(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, {adBanner}) => {
+    if (getState().ads.trackingStatus === 'notAsked') {
+      await dispatch(requestConsent());
+    }
+    // A purchase may have completed while the prompt was open.
+    if (selectAreAdsRemoved(getState())) {
+      return false;
+    }
     const isTrackingAllowed = getState().ads.trackingStatus === 'granted';
     let removeListener: (() => void) | undefined;
-    const firstEvent = new Promise(resolve => {
-      removeListener = adBanner.addListener(resolve);
+    const firstEvent = new Promise<boolean>(resolve => {
+      removeListener = adBanner.addListener(() => resolve(true));
       adBanner.load({isTrackingAllowed});
     });
-    await withTimeout(firstEvent, AD_LOAD_TIMEOUT_MS, null).finally(
+    return withTimeout(firstEvent, AD_LOAD_TIMEOUT_MS, false).finally(
       removeListener,
     );
   };
@@ -45,23 +52,13 @@ function loadBanner(): AppThunk<Promise<void>> {
 /** Only the tab screens call this, so the consent prompt never interrupts a drill. */
 export function requestBanner(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const {bannerStatus, trackingStatus} = getState().ads;
+    const {bannerStatus} = getState().ads;
     if (selectAreAdsRemoved(getState()) || bannerStatus !== 'empty') {
       return;
     }
     dispatch(bannerStatusChanged('loading'));
-    try {
-      if (trackingStatus === 'notAsked') {
-        await dispatch(requestConsent());
-      }
-      // A purchase may have completed while the prompt was open.
-      if (!selectAreAdsRemoved(getState())) {
-        await dispatch(loadBanner());
-      }
-    } catch {
-      // A provider error equals a `failed` event: the next tab focus retries.
-    }
-    if (getState().ads.bannerStatus === 'loading') {
+    const hasResponse = await dispatch(loadBanner()).catch(() => false);
+    if (!hasResponse) {
       dispatch(bannerStatusChanged('empty'));
     }
   };
