@@ -22,7 +22,7 @@ export const ja = {
   },
   messages: {
     exported: '新しい端末では、このファイルを「設定」から読み込んでください。',
-    nothingToExport: '問題を1問でも解くと、バックアップを書き出せます。',
+    nothingToExport: '問題を解くと、書き出せるようになります。',
     exportCancelled: 'ファイルは保存していません。',
     validated:
       'この端末にない記録だけを追加します。いまの履歴と設定はそのまま残ります。',

@@ -2,7 +2,7 @@ export const ja = {
   ads: {
     title: '広告',
     buy: '広告を非表示にする',
-    buyDetail: '買い切りです。購入しなくても、すべての問題とモードを使えます。',
+    buyDetail: '買い切りです。問題やモードは、購入しなくてもすべて使えます。',
     removed: '広告は非表示です',
     removedDetail: 'ご購入ありがとうございます。',
     restore: '購入を復元',
@@ -20,7 +20,7 @@ export const ja = {
     themes: {system: '端末の設定', light: 'ライト', dark: 'ダーク'},
     language: '言語',
     languageName: '日本語',
-    languageDetail: '端末の設定に合わせます。問題文は常に日本語です。',
+    languageDetail: '端末の設定に合わせます。',
   },
   edition: {
     title: '出題範囲',
@@ -29,8 +29,8 @@ export const ja = {
       '2022': '2027年3月までに受験',
       '2027': '2027年4月以降に受験',
     },
-    autoByToday: '今日の日付から「{{edition}}」の範囲を選びます。',
-    autoByExamDate: '試験日（{{date}}）から「{{edition}}」の範囲を選びます。',
+    autoByToday: '{{edition}}（今日の日付で判定）',
+    autoByExamDate: '{{edition}}（試験日の{{date}}で判定）',
     changes:
       '2027年4月以降の範囲では、紙の手形・小切手の問題がなくなり、リースが新しい会計基準になります。切り替えても学習履歴は残ります。',
   },
@@ -46,7 +46,7 @@ export const ja = {
     title: '学習履歴をリセットしますか？',
     message:
       '解答の記録、成績、ベストスコアをすべて削除します。テーマや試験日などの設定も初期状態に戻ります。',
-    keptData: '広告非表示の購入とトラッキングの設定は残ります。',
+    keptData: '購入済みの広告非表示と、トラッキングの設定はそのまま残ります。',
     warning: '元には戻せません。必要なら先にバックアップを書き出してください。',
     confirm: 'リセット',
   },
@@ -71,7 +71,7 @@ export const en: typeof ja = {
   ads: {
     title: 'Ads',
     buy: 'Remove ads',
-    buyDetail: 'One-time purchase. Every question and mode is free either way.',
+    buyDetail: 'Pay once. All questions and modes are free either way.',
     removed: 'Ads removed',
     removedDetail: 'Thank you for your purchase.',
     restore: 'Restore purchase',

@@ -53,7 +53,7 @@ function PurchaseRow(): ReactElement {
     <BillingRow
       request="buy"
       testID="buy-ad-removal"
-      icon="advertisements-off"
+      icon="eye-off-outline"
       title={t('settings.ads.buy')}
       subtitle={t('settings.ads.buyDetail')}
       value={price ?? NO_VALUE}

@@ -29,7 +29,7 @@ export function GeneralCard(): ReactElement {
         subtitle={t('settings.general.languageDetail')}
         value={t('settings.general.languageName')}
       />
-      <ControlRow icon="theme-light-dark" title={t('settings.general.theme')}>
+      <ControlRow icon="brightness-6" title={t('settings.general.theme')}>
         <SegmentedControl
           testIdPrefix="theme"
           label={t('settings.general.theme')}
