@@ -23,6 +23,7 @@ import {
   submitAnswer,
 } from '../../src/store/sessionThunks';
 import {generateUuid} from '../builders/sessions';
+import {bundledBank} from '../bundledQuestions';
 import {
   createMemoryStorage,
   type Fault,
@@ -41,7 +42,6 @@ import {
   EXPORT_DATE,
   exportBackup,
   openRepository,
-  questionBank,
   readBackupContent,
   readConsistentHistory,
 } from './testHistory';
@@ -57,7 +57,7 @@ export function createAppDriver(storage: MemoryStorage, seed: number) {
   let monotonicMs = 0;
   const services = {
     storage,
-    questionBank,
+    questionBank: bundledBank,
     random,
     sound: {playSound() {}},
     billing: {buy: async () => 'success'},
@@ -95,7 +95,7 @@ export function createAppDriver(storage: MemoryStorage, seed: number) {
 
   function fillBoard() {
     const {questionId, variantIndex} = store.getState().board.item!;
-    const {correctLines} = questionBank.getVariant(questionId, variantIndex);
+    const {correctLines} = bundledBank.getVariant(questionId, variantIndex);
     for (const line of random() < 0.7
       ? correctLines
       : correctLines.map(swapSide)) {

@@ -5,26 +5,23 @@ import {submitDrafts, type SessionPlan} from '../../src/domain/sessionEngine';
 import {appendRecords, EMPTY_STATS} from '../../src/domain/stats';
 import {readBackup} from '../../src/services/backup/readBackup';
 import {serializeBackup} from '../../src/services/backup/serializeBackup';
-import {bundledContent} from '../../src/services/bundledContent';
-import {createQuestionBank} from '../../src/services/questionBank';
 import {ignoreProgress} from '../../src/services/storage/batches';
 import {createLearnerRepository} from '../../src/services/storage/learnerRepository';
 import type {LearnerRepository} from '../../src/services/storage/types';
 import {buildQuestions, CORRECT_ENTRY} from '../builders/questions';
 import {buildEngineContext, buildRun, setDraft} from '../builders/runs';
 import {buildRecord} from '../builders/sessions';
+import {bundledBank} from '../bundledQuestions';
 import {createMemoryStorage, type MemoryStorage} from '../fakes/memoryStorage';
 
 export const EXPORT_DATE = new Date('2027-01-10T12:00:00.000Z');
-
-export const questionBank = createQuestionBank(bundledContent);
 
 const QUESTIONS = buildQuestions(3);
 
 export function createSample(attemptCount: number, seed = 1) {
   const random = createSeededRandom(seed);
   return createSampleRecords({
-    questionBank,
+    questionBank: bundledBank,
     attemptCount,
     endDate: EXPORT_DATE,
     random,

@@ -23,7 +23,7 @@ export const ACTIVE_SESSION_KEY = 'v1:activeSession';
 const PAGE_KEY_PATTERN = /^v1:sessions:(\d+):(\d+)$/;
 const ATTEMPTS_KEY_PREFIX = 'v1:attempts:';
 
-export interface PageAddress {
+interface PageAddress {
   readonly generation: number;
   readonly pageIndex: number;
 }
