@@ -1,18 +1,9 @@
-import type {ReactNode} from 'react';
-import {createRoot} from 'react-dom/client';
 import * as v from 'valibot';
 import App from '../../App';
 import {createPreview} from './createPreview';
 import {PreviewOptionsSchema} from './previewOptions';
 import {PreviewPanel} from './PreviewPanel';
-
-function renderInto(elementId: string, content: ReactNode): void {
-  const element = document.getElementById(elementId);
-  if (!element) {
-    throw new Error(`index.html has no element with id "${elementId}"`);
-  }
-  createRoot(element).render(content);
-}
+import {renderInto} from './renderInto';
 
 const query = Object.fromEntries(new URLSearchParams(location.search));
 const options = v.safeParse(PreviewOptionsSchema, query);
