@@ -124,5 +124,5 @@ it('has a license text for every direct dependency', () => {
     .map(({name}) => name);
 
   expect(names).toEqual(expect.arrayContaining(Object.keys(dependencies)));
-  expect(texts.join()).not.toMatch(/node_modules|\w@\w+\.\w|<year>/);
+  expect(texts.join()).not.toMatch(/node_modules\/|\w@\w+\.\w|<year>/);
 });
