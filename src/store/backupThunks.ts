@@ -13,7 +13,7 @@ import type {
 } from '../services/storage/types';
 import type {AppThunk} from './createAppStore';
 import {snapshotLoaded} from './learnerSlice';
-import {selectStats} from './selectors';
+import {selectActiveRun, selectStats} from './selectors';
 
 export interface HistoryCounts {
   readonly sessionCount: number;
@@ -27,14 +27,19 @@ export type BackupResult =
   | {kind: 'validated'; backup: Backup}
   | {kind: 'imported'; addedCounts: HistoryCounts; hasDataLoss: boolean}
   | {kind: 'nothingToImport' | 'importCancelled'}
-  | {kind: 'importFailed'; reason: BackupErrorReason | 'storageFailed'};
+  | {
+      kind: 'importFailed';
+      reason: BackupErrorReason | 'storageFailed';
+      path?: string | null;
+    };
 
 function createImportFailure(
   error: unknown,
   defaultReason: 'unreadable' | 'storageFailed',
 ): BackupResult {
-  const reason = error instanceof BackupError ? error.reason : defaultReason;
-  return {kind: 'importFailed', reason};
+  return error instanceof BackupError
+    ? {kind: 'importFailed', reason: error.reason, path: error.path}
+    : {kind: 'importFailed', reason: defaultReason};
 }
 
 function createImportResult(
@@ -116,7 +121,9 @@ export function importBackup(
     learnerRepository.importRecords(records, onProgress).then(
       snapshot => {
         const previousStats = selectStats(getState());
-        dispatch(snapshotLoaded(snapshot));
+        // Storage can still hold a session that launch refused to resume.
+        const activeRun = selectActiveRun(getState()) && snapshot.activeRun;
+        dispatch(snapshotLoaded({...snapshot, activeRun}));
         onResult?.(createImportResult(previousStats, snapshot));
         return true;
       },

@@ -13,8 +13,8 @@ import {
   readBackupContent,
   replaceJsonValue,
 } from '../storage/testHistory';
-import {advanceTime, pressElements} from './actions';
-import {renderApp} from './renderApp';
+import {advanceTime, pressElements, startSession} from './actions';
+import {renderApp, restartApp} from './renderApp';
 
 const RECORDS = buildShortRecords(3);
 const BACKUP_TEXT = serialization.serializeBackup(RECORDS, EXPORT_DATE);
@@ -235,4 +235,32 @@ describe('import', () => {
     expectFailure(/could not be updated/);
     expectUnchangedStorage();
   });
+});
+
+it('names the path of an impossible value', async () => {
+  const {backupFiles} = await openSettings();
+  backupFiles.pickFile.mockResolvedValue(
+    createEditedFile('sessions.1.score', -1),
+  );
+
+  await startFlow('import-backup');
+
+  expectFailure(/Found at: sessions\.1\.score/);
+});
+
+it('does not offer a killed Time Attack after an import, when launch failed to abandon it', async () => {
+  const services = await openSettings();
+  await pressElements('tab-home');
+  await startSession('timeAttack');
+  services.storage.injectFault({kind: 'fail', method: 'setMany'});
+  await restartApp(services);
+
+  await pressElements('tab-settings');
+  await startFlow('import-backup');
+  await pressElements('dialog-confirm');
+  await advanceTime(1000);
+  expectStep(/Sessions added/);
+  await pressElements('dialog-cancel', 'tab-home');
+
+  expect(screen.queryByTestId('resume-session')).toBeNull();
 });

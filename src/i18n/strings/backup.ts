@@ -42,6 +42,7 @@ export const ja = {
   },
   confirmImport: '読み込む',
   pickAgain: '選び直す',
+  valuePath: '該当箇所：{{path}}',
   unchanged: '学習履歴は変更していません。',
   exportErrors: {
     readFailed:
@@ -118,6 +119,7 @@ export const en: typeof ja = {
   },
   confirmImport: 'Import',
   pickAgain: 'Choose file',
+  valuePath: 'Found at: {{path}}',
   unchanged: 'Your history has not changed.',
   exportErrors: {
     readFailed:

@@ -119,6 +119,11 @@ function StepDetails({step}: StepProps): ReactElement {
               {maxMegabytes: MAX_BACKUP_BYTE_COUNT / 1e6},
             )}
           </AppText>
+          {'path' in step && step.path ? (
+            <AppText size="caption" color="secondary">
+              {t('backup.valuePath', {path: step.path})}
+            </AppText>
+          ) : null}
           <AppText isBold>{t('backup.unchanged')}</AppText>
         </>
       );
