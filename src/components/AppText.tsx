@@ -19,12 +19,15 @@ export function AppText({
   isBold = false,
   isCentered = false,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps): ReactElement {
   const colorStyles = useTextColorStyles();
   return (
     <Text
       {...textProps}
+      // Unlike `View`, the native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[
         styles.base,
         styles[size],

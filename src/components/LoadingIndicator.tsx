@@ -7,7 +7,7 @@ export function LoadingIndicator(): ReactElement {
   const {t} = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={usePalette().primary.text}
       style={styles.indicator}
     />

@@ -9,7 +9,7 @@ import {createStylesHook} from '../theme/styles';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Row} from './Row';
-import {useAnnouncement} from './useAnnouncement';
+import {useAlertAnnouncement} from './useAnnouncement';
 
 const NOTICE_DURATION_MS = 5000;
 
@@ -22,7 +22,7 @@ export function NoticeToast(): ReactElement | null {
   const message = notice
     ? t(`notices.${notice.messageKey}`, {replace: notice.values})
     : '';
-  useAnnouncement(message);
+  useAlertAnnouncement(message);
   useEffect(() => {
     if (notice) {
       const timerId = setTimeout(
@@ -39,7 +39,6 @@ export function NoticeToast(): ReactElement | null {
         <Row
           testID="notice"
           role="alert"
-          aria-live="assertive"
           style={[styles.toast, notice.isError && styles.errorToast]}>
           <Icon
             name={notice.isError ? 'alert-circle' : 'information'}

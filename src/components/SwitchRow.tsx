@@ -19,6 +19,8 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const palette = usePalette();
+  // Only react-native-web reads `activeThumbColor`.
+  const thumbColors = {thumbColor: palette.onFill, activeThumbColor: palette.onFill};
   return (
     <View style={styles.row}>
       {/* Widens the touch target to the row; assistive technology uses the switch. */}
@@ -33,9 +35,10 @@ export function SwitchRow({
         />
       </Pressable>
       <Switch
-        aria-label={rowProps.title}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={rowProps.title}
         value={isOn}
-        thumbColor={palette.onFill}
+        {...thumbColors}
         trackColor={{false: palette.outline, true: palette.primaryFill}}
         onValueChange={onChange}
         style={styles.switch}

@@ -7,7 +7,7 @@ import {usePalette} from '../../theme/styles';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
-import {useAnnouncement} from '../useAnnouncement';
+import {useAlertAnnouncement} from '../useAnnouncement';
 import {getResultAppearance} from './resultAppearance';
 
 interface ResultBannerProps extends PropsWithChildren {
@@ -24,12 +24,11 @@ export function ResultBanner({
   const result = t(`common.${name}`);
   const category =
     mistakeCategory === 'none' ? '' : t(`common.mistakes.${mistakeCategory}`);
-  useAnnouncement(`${result} ${category}`);
+  useAlertAnnouncement(`${result} ${category}`);
   return (
     <View
       accessible
       role="alert"
-      aria-live="assertive"
       style={[styles.banner, {backgroundColor: tint, borderColor: accent}]}>
       <Row>
         <Icon name={icon} color={tone} size={34} />

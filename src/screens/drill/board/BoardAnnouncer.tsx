@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../../components/AppText';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useAppSelector} from '../../../store/hooks';
 import {selectDraftTotals} from '../../../store/selectors';
-import {FONT_FAMILY} from '../../../theme/metrics';
 import {formatYen} from '../../../utils/format';
 import {formatCard} from '../cardText';
 
@@ -33,9 +33,12 @@ export function BoardAnnouncer(): ReactElement {
   useAnnouncement(message);
 
   return (
-    <Text testID="board-announcement" aria-live="polite" style={styles.hidden}>
+    <AppText
+      testID="board-announcement"
+      aria-live="polite"
+      style={styles.hidden}>
       {message}
-    </Text>
+    </AppText>
   );
 }
 
@@ -45,7 +48,6 @@ const styles = StyleSheet.create({
     width: '100%',
     height: 1,
     overflow: 'hidden',
-    fontFamily: FONT_FAMILY,
     lineHeight: 40,
   },
 });

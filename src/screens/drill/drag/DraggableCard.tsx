@@ -80,7 +80,8 @@ export function DraggableCard({
         {...touchableProps}
         ref={viewRef}
         role="button"
-        aria-label={label}
+        // The native button ignores `aria-label`.
+        accessibilityLabel={label}
         accessible
         activeOpacity={PRESSED_STYLE.opacity}
         animationDuration={0}

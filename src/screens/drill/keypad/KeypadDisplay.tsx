@@ -26,6 +26,8 @@ export function KeypadDisplay(): ReactElement | null {
   return (
     <View
       aria-live="polite"
+      // View flattening would move the text out of the live region.
+      collapsable={false}
       style={[styles.display, keypad.error && styles.invalid]}>
       {keypad.error ? (
         <AppText testID="keypad-error" size="caption" color="error" isBold>
