@@ -55,7 +55,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ModeSetup" component={ModeSetupScreen} />
         {/* A transition here would run against the Time Attack clock. */}
         <Stack.Group screenOptions={{animation: 'none'}}>
-          <Stack.Screen name="Drill" component={DrillScreen} />
+          <Stack.Screen
+            name="Drill"
+            component={DrillScreen}
+            // On iOS 26 the back swipe starts anywhere, and would compete with a card drag.
+            options={{fullScreenGestureEnabled: false}}
+          />
           <Stack.Screen name="Feedback" component={FeedbackScreen} />
         </Stack.Group>
         <Stack.Screen name="Summary" component={SummaryScreen} />
