@@ -95,5 +95,8 @@ const styles = StyleSheet.create({
     width: 2 * DOUBLE_TAP_RADIUS,
     height: 2 * DOUBLE_TAP_RADIUS,
     margin: -DOUBLE_TAP_RADIUS,
+    // Creates a background drawable on Android. Without one, gesture-handler
+    // passes the touch through to a card underneath.
+    borderRadius: 1,
   },
 });
