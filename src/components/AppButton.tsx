@@ -1,6 +1,6 @@
 import {Button} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {CONTROL_RADIUS} from '../theme/metrics';
+import {CONTROL_RADIUS, PRESSED_STYLE} from '../theme/metrics';
 import {createStylesHook} from '../theme/styles';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -30,6 +30,9 @@ export function AppButton({
     <Button
       {...buttonProps}
       radius={CONTROL_RADIUS}
+      // RNEUI's Android ripple is white, so it is invisible on an outline button.
+      android_ripple={null}
+      style={({pressed}) => pressed && PRESSED_STYLE}
       containerStyle={[styles.container, {flex}]}
       buttonStyle={[styles.button, styles[variant]]}
       disabledStyle={styles.disabled}>
