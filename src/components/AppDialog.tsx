@@ -1,7 +1,7 @@
 import {Dialog} from '@rneui/themed';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, type ModalProps} from 'react-native';
 import {createStylesHook, getSurfaceStyle} from '../theme/styles';
 import {AppButton} from './AppButton';
 import {AppText} from './AppText';
@@ -29,6 +29,13 @@ export const DIALOG_PADDING = 18;
 /** The backdrop ignores presses, so the second tap of a double tap cannot dismiss a dialog. */
 const BACKDROP_PROPS = {disabled: true, accessible: false};
 
+/** An iOS modal defaults to portrait, also on a tablet. Info.plist keeps phones in portrait. */
+const SUPPORTED_ORIENTATIONS: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
+
 /** Visible while it is mounted. */
 export function AppDialog({
   title,
@@ -47,6 +54,7 @@ export function AppDialog({
       aria-label={title}
       onBackdropPress={onCancel}
       onShow={onShow}
+      supportedOrientations={SUPPORTED_ORIENTATIONS}
       pressableProps={BACKDROP_PROPS}
       backdropStyle={styles.backdrop}
       overlayStyle={[styles.dialog, isFullBleed && styles.fullBleedDialog]}>
