@@ -12,7 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: './test/native/platformResolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/setupJest.js'],
   testMatch: ['**/*.test.{ts,tsx}'],
   // With a cold cache, the first render also transforms React Native.

@@ -1,0 +1,3 @@
+import {describeReleaseBoot} from './describeReleaseBoot';
+
+describeReleaseBoot('ios');
