@@ -9,6 +9,7 @@ const PATTERNS = {
   fullWithWeekday: {en: 'EEE, MMM d, y', ja: 'y年M月d日（E）'},
   fullWithTime: {en: 'MMM d, y, h:mm a', ja: 'y年M月d日 H:mm'},
   monthAndDay: {en: 'MMM d', ja: 'M/d'},
+  monthAndDayWithTime: {en: 'MMM d, h:mm a', ja: 'M/d H:mm'},
   yearAndMonth: {en: 'MMMM y', ja: 'y年M月'},
   month: {en: 'MMMM', ja: 'M月'},
   weekday: {en: 'EEE', ja: 'E'},

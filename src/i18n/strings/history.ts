@@ -48,8 +48,7 @@ export const ja = {
 
 export const en: typeof ja = {
   emptyTitle: 'No sessions yet',
-  emptyMessage:
-    'Answer a few questions, and your accuracy and weak topics will show here.',
+  emptyMessage: 'Answer a few questions to see your accuracy and weak topics.',
   emptyAction: 'Start a Standard Drill',
   chartTitle: 'Accuracy trend',
   chartRange_one: '{{count}} session',

@@ -41,10 +41,11 @@ export function AccuracyChart({
   /** Adds the time when the whole chart falls on one day. */
   function formatTick({session}: ChartPoint): string {
     const date = new Date(session.startedAt);
-    const day = formatDate(date, language, 'monthAndDay');
-    return endPoints.every(point => isSameDay(point.session.startedAt, date))
-      ? `${day} ${formatDate(date, language, 'time')}`
-      : day;
+    const isSingleDay = endPoints.every(point =>
+      isSameDay(point.session.startedAt, date),
+    );
+    const style = isSingleDay ? 'monthAndDayWithTime' : 'monthAndDay';
+    return formatDate(date, language, style);
   }
 
   return (

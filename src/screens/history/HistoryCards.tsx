@@ -33,6 +33,7 @@ export const HistoryCards = memo(function HistoryCardsContent({
       <PersonalBestsCard personalBests={stats.personalBests} />
       {hasCalendar && (
         <StudyCalendarCard
+          key={today}
           stats={stats}
           recentSessions={recentSessions}
           today={today}

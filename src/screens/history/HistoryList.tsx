@@ -4,6 +4,7 @@ import {FlatList, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {LoadingIndicator} from '../../components/LoadingIndicator';
 import {Row} from '../../components/Row';
+import type {Session} from '../../domain/session';
 import {useAppSelector} from '../../store/hooks';
 import type {LearnerState} from '../../store/learnerSlice';
 import {selectToday} from '../../store/selectors';
@@ -20,11 +21,18 @@ import {ReadErrorRow} from './ReadErrorRow';
 import {SessionRow} from './SessionRow';
 import {useSessionPages} from './useSessionPages';
 
+/**
+ * Stands in for `ListHeaderComponent`, whose height react-native-web omits when it
+ * estimates row offsets, so that appending a page would skip rows. FlatList never
+ * unmounts its first `initialNumToRender` items, so the cards keep their state.
+ */
+const HEADER_ITEM = 'header';
+
 interface HistoryListProps {
   readonly learner: LearnerState;
 }
 
-/** The whole page is one virtualized list, whose header holds the cards. */
+/** The whole page as one virtualized list. */
 export function HistoryList({learner}: HistoryListProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -35,45 +43,44 @@ export function HistoryList({learner}: HistoryListProps): ReactElement {
   const hasPainted = useDeferredValue(true, false);
   const canLoad = hasPainted && hasOlderSessions && status === 'idle';
   const {sessionCount} = learner.stats;
+  const header = (
+    <View style={styles.header}>
+      <HistoryCards learner={learner} today={today} hasCalendar={hasPainted} />
+      <Row style={[styles.cardSegment, styles.cardTop]}>
+        <AppText role="heading" size="large" isBold style={styles.title}>
+          {t('history.sessionsTitle')}
+        </AppText>
+        <AppText testID="session-count" size="caption" color="secondary">
+          {t('history.sessionCount', {
+            count: sessionCount,
+            formattedCount: formatNumber(sessionCount),
+          })}
+        </AppText>
+      </Row>
+    </View>
+  );
   return (
-    <FlatList
+    <FlatList<Session | typeof HEADER_ITEM>
       testID="history-list"
-      data={hasPainted ? sessions : []}
+      data={[HEADER_ITEM, ...(hasPainted ? sessions : [])]}
       initialNumToRender={6}
-      windowSize={5}
       contentContainerStyle={styles.page}
       onEndReached={canLoad ? loadOlderSessions : undefined}
       onEndReachedThreshold={1}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <HistoryCards
-            learner={learner}
-            today={today}
-            hasCalendar={hasPainted}
-          />
-          <Row style={[styles.cardSegment, styles.cardTop]}>
-            <AppText role="heading" size="large" isBold style={styles.title}>
-              {t('history.sessionsTitle')}
-            </AppText>
-            <AppText testID="session-count" size="caption" color="secondary">
-              {t('history.sessionCount', {
-                count: sessionCount,
-                formattedCount: formatNumber(sessionCount),
-              })}
-            </AppText>
-          </Row>
-        </View>
+      renderItem={({item, index}) =>
+        item === HEADER_ITEM ? (
+          header
+        ) : (
+          <View style={styles.cardSegment}>
+            <SessionRow
+              testID={`session-row-${item.id}`}
+              session={item}
+              today={today}
+              isLast={index === sessionCount}
+            />
+          </View>
+        )
       }
-      renderItem={({item, index}) => (
-        <View style={styles.cardSegment}>
-          <SessionRow
-            testID={`session-row-${item.id}`}
-            session={item}
-            today={today}
-            isLast={index === sessionCount - 1}
-          />
-        </View>
-      )}
       ListFooterComponent={
         <View style={[styles.cardSegment, styles.cardBottom]}>
           {status === 'loading' && <LoadingIndicator />}

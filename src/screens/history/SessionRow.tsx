@@ -1,4 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import {isSameYear} from 'date-fns/isSameYear';
+import {parseISO} from 'date-fns/parseISO';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
@@ -33,10 +35,13 @@ export const SessionRow = memo(function SessionRowContent({
   const startDate = new Date(session.startedAt);
   const relativeDayKey =
     RELATIVE_DAY_KEYS[countDaysBetween(toLocalDate(startDate), today)];
+  const dateStyle = isSameYear(startDate, parseISO(today))
+    ? 'monthAndDayWithTime'
+    : 'full';
   const details = [
     relativeDayKey
       ? t(relativeDayKey, {time: formatDate(startDate, language, 'time')})
-      : formatDate(startDate, language, 'fullWithTime'),
+      : formatDate(startDate, language, dateStyle),
     session.state === 'completed' &&
       MODE_RULES[session.mode].scoring &&
       t('common.points', {points: formatNumber(session.score)}),
