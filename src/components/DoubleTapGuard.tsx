@@ -16,15 +16,15 @@ interface TapPoint {
   readonly pageY: number;
 }
 
-interface Blocker {
-  readonly tap: TapPoint;
-  readonly position: {readonly left: number; readonly top: number};
+interface Position {
+  readonly left: number;
+  readonly top: number;
 }
 
-function areTapsClose(first: TapPoint, second: TapPoint): boolean {
+function areTapsClose(first: Position, second: Position): boolean {
   return (
-    Math.abs(first.pageX - second.pageX) <= DOUBLE_TAP_RADIUS &&
-    Math.abs(first.pageY - second.pageY) <= DOUBLE_TAP_RADIUS
+    Math.abs(first.left - second.left) <= DOUBLE_TAP_RADIUS &&
+    Math.abs(first.top - second.top) <= DOUBLE_TAP_RADIUS
   );
 }
 
@@ -42,15 +42,13 @@ export function DoubleTapGuard({
   children,
 }: DoubleTapGuardProps): ReactElement {
   const containerRef = useRef<View>(null);
-  const lastTapRef = useRef<TapPoint | null>(null);
-  const [blocker, setBlocker] = useState<Blocker | null>(null);
+  const lastTapRef = useRef<Position | null>(null);
+  const [blocker, setBlocker] = useState<Position | null>(null);
 
   useLayoutEffect(() => {
-    const tap = lastTapRef.current;
-    lastTapRef.current = null;
-    if (tap && containerRef.current) {
-      const {x, y} = containerRef.current.getBoundingClientRect();
-      setBlocker({tap, position: {left: tap.pageX - x, top: tap.pageY - y}});
+    if (lastTapRef.current) {
+      setBlocker(lastTapRef.current);
+      lastTapRef.current = null;
     }
   }, [screenKey]);
 
@@ -65,9 +63,10 @@ export function DoubleTapGuard({
   }, [blocker]);
 
   function recordTap({nativeEvent}: {nativeEvent: TapPoint}): boolean {
-    const tap = {pageX: nativeEvent.pageX, pageY: nativeEvent.pageY};
+    const {x = 0, y = 0} = containerRef.current?.getBoundingClientRect() ?? {};
+    const tap = {left: nativeEvent.pageX - x, top: nativeEvent.pageY - y};
     lastTapRef.current = tap;
-    if (blocker && !areTapsClose(blocker.tap, tap)) {
+    if (blocker && !areTapsClose(blocker, tap)) {
       setBlocker(null);
     }
     return false;
@@ -82,7 +81,7 @@ export function DoubleTapGuard({
       onPointerDown={recordTap}>
       {children}
       {blocker && (
-        <View collapsable={false} style={[styles.blocker, blocker.position]} />
+        <View collapsable={false} style={[styles.blocker, blocker]} />
       )}
     </View>
   );

@@ -20,7 +20,10 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const palette = usePalette();
   // Only react-native-web reads `activeThumbColor`.
-  const thumbColors = {thumbColor: palette.onFill, activeThumbColor: palette.onFill};
+  const thumbColors = {
+    thumbColor: palette.onFill,
+    activeThumbColor: palette.onFill,
+  };
   return (
     <View style={styles.row}>
       {/* Widens the touch target to the row; assistive technology uses the switch. */}

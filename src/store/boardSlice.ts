@@ -7,7 +7,7 @@ import {
 } from '../domain/board';
 import type {CalculatorError, Expression} from '../domain/calculator';
 import type {Side} from '../domain/journal';
-import type {SessionItem} from '../domain/session';
+import type {SessionItem, SessionRun} from '../domain/session';
 import {questionOpened, timeExpired} from './sessionSlice';
 
 export interface BoardEdit {
@@ -25,7 +25,6 @@ export interface KeypadState {
 }
 
 interface BoardState {
-  /** The question on the board. It stays there while its feedback shows. */
   item: SessionItem | null;
   position: number;
   draft: Board;
@@ -45,10 +44,20 @@ const initialState: BoardState = {
   keypad: null,
 };
 
+function createBoardState({items, position}: SessionRun): BoardState {
+  const item = items[position];
+  return item
+    ? {...initialState, item, position, draft: item.draft}
+    : initialState;
+}
+
 export const boardSlice = createSlice({
   name: 'board',
   initialState,
   reducers: {
+    questionPrepared(_state, action: PayloadAction<SessionRun>) {
+      return createBoardState(action.payload);
+    },
     draftEdited(state, action: PayloadAction<{draft: Board; edit: BoardEdit}>) {
       state.draft = action.payload.draft;
       state.lastEdit = action.payload.edit;
@@ -69,14 +78,15 @@ export const boardSlice = createSlice({
       .addCase(timeExpired, state => {
         state.keypad = null;
       })
-      .addCase(questionOpened, (_state, action) => {
-        const {items, position} = action.payload.run;
-        const item = items[position];
-        return item
-          ? {...initialState, item, position, draft: item.draft}
-          : initialState;
-      }),
+      .addCase(questionOpened, (_state, action) =>
+        createBoardState(action.payload.run),
+      ),
 });
 
-export const {draftEdited, sideSelected, balanceChecked, keypadChanged} =
-  boardSlice.actions;
+export const {
+  questionPrepared,
+  draftEdited,
+  sideSelected,
+  balanceChecked,
+  keypadChanged,
+} = boardSlice.actions;

@@ -4,6 +4,7 @@ import {filterQuestions, getNextVariantIndex} from '../domain/selection';
 import {abandonSession, type Mode, type SessionRun} from '../domain/session';
 import {createRun, getRemainingMs, submitDrafts} from '../domain/sessionEngine';
 import type {SoundName} from '../services/types';
+import {questionPrepared} from './boardSlice';
 import type {AppThunk} from './createAppStore';
 import {refreshDate} from './learnerThunks';
 import {playSound} from './playSound';
@@ -45,6 +46,16 @@ function drawQuestions({
       today: selectToday(state),
     };
     return selectQuestions(context, getQuestionLimit(level), random);
+  };
+}
+
+/** Lays out the next question behind the feedback, without starting its clock. */
+export function prepareNextQuestion(): AppThunk {
+  return (dispatch, getState) => {
+    const run = selectActiveRun(getState());
+    if (run && !getState().session.isQuestionOpen) {
+      dispatch(questionPrepared(run));
+    }
   };
 }
 

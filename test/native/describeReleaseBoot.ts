@@ -2,7 +2,12 @@
 import {bootApp} from './bootApp';
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Platform, Switch} from 'react-native';
-import {answerQuestion, pressElements, startSession} from '../app/actions';
+import {
+  advanceTime,
+  answerQuestion,
+  pressElements,
+  startSession,
+} from '../app/actions';
 import {startOscillator} from './fakeAudioModule';
 import {storage} from './fakeSystemModules';
 
@@ -38,6 +43,8 @@ export function describeReleaseBoot(expectedPlatform: 'ios' | 'android') {
 
       await startSession('standard');
       await answerQuestion();
+      // The sound starts after the next frame.
+      await advanceTime(50);
       expect(screen.getByTestId('result-correct')).toBeVisible();
       expect(screen.queryByTestId('ad-banner')).toBeNull();
       expect(startOscillator).toHaveBeenCalled();

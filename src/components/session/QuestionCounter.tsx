@@ -5,12 +5,16 @@ import {selectQuestionCount} from '../../store/selectors';
 import {HeaderText} from '../StackHeader';
 
 interface QuestionCounterProps {
+  readonly position: number;
   readonly testID: string;
 }
 
-export function QuestionCounter({testID}: QuestionCounterProps): ReactElement {
+export function QuestionCounter({
+  position,
+  testID,
+}: QuestionCounterProps): ReactElement {
   const {t} = useTranslation();
-  const number = useAppSelector(state => state.board.position + 1);
+  const number = position + 1;
   const totalCount = useAppSelector(selectQuestionCount);
   return (
     <HeaderText

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AdBannerSlot} from '../../components/AdBannerSlot';
 import {AppButton} from '../../components/AppButton';
@@ -13,8 +13,11 @@ import {MODE_RULES} from '../../domain/modes';
 import type {RootScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectRun} from '../../store/selectors';
-import {openQuestion} from '../../store/sessionThunks';
+import {openQuestion, prepareNextQuestion} from '../../store/sessionThunks';
 import {PointsRow} from './PointsRow';
+
+/** After the feedback has painted, and before a learner can have read it. */
+const PREPARATION_DELAY_MS = 250;
 
 export function FeedbackScreen({
   navigation,
@@ -24,6 +27,13 @@ export function FeedbackScreen({
   const replaceSessionScreens = useSessionNavigation();
   const run = useAppSelector(selectRun);
   const attempt = run?.attempts.at(-1);
+  useEffect(() => {
+    const timerId = setTimeout(
+      () => dispatch(prepareNextQuestion()),
+      PREPARATION_DELAY_MS,
+    );
+    return () => clearTimeout(timerId);
+  }, [dispatch]);
   if (!run || !attempt) {
     return null;
   }
@@ -43,7 +53,10 @@ export function FeedbackScreen({
       <StackHeader>
         <LeaveSessionButton />
         <HeaderTitle>{t(`common.modes.${mode}`)}</HeaderTitle>
-        <QuestionCounter testID="feedback-progress" />
+        <QuestionCounter
+          testID="feedback-progress"
+          position={run.attempts.length - 1}
+        />
       </StackHeader>
       <AttemptFeedback
         attempt={attempt}

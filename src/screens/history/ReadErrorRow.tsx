@@ -5,6 +5,7 @@ import {AppButton} from '../../components/AppButton';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Row';
+import {useAlertAnnouncement} from '../../components/useAnnouncement';
 
 interface ReadErrorRowProps {
   readonly onRetry: () => void;
@@ -12,11 +13,13 @@ interface ReadErrorRowProps {
 
 export function ReadErrorRow({onRetry}: ReadErrorRowProps): ReactElement {
   const {t} = useTranslation();
+  const message = t('history.readFailed');
+  useAlertAnnouncement(message);
   return (
     <Row testID="sessions-read-error" style={styles.row}>
       <Icon name="alert-circle-outline" color="error" />
       <AppText role="alert" color="error" style={styles.message}>
-        {t('history.readFailed')}
+        {message}
       </AppText>
       <AppButton
         testID="retry-read"

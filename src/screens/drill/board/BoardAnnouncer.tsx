@@ -1,19 +1,24 @@
-import type {ReactElement} from 'react';
+import {memo, useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {useAnnouncement} from '../../../components/useAnnouncement';
+import {listCompleteLines} from '../../../domain/board';
+import {calculateTotals} from '../../../domain/journal';
+import type {RootState} from '../../../store/createAppStore';
 import {useAppSelector} from '../../../store/hooks';
-import {selectDraftTotals} from '../../../store/selectors';
 import {formatYen} from '../../../utils/format';
 import {formatCard} from '../cardText';
 
-/** Tells a screen reader about each placement and the balance. */
-export function BoardAnnouncer(): ReactElement {
+interface AnnouncementProps {
+  readonly board: RootState['board'];
+}
+
+const Announcement = memo(function AnnouncementView({
+  board: {draft, lastEdit: edit, balanceCheckCount},
+}: AnnouncementProps): ReactElement {
   const {t} = useTranslation();
-  const edit = useAppSelector(state => state.board.lastEdit);
-  const wasChecked = useAppSelector(state => state.board.balanceCheckCount > 0);
-  const {isBalanced, difference} = useAppSelector(selectDraftTotals);
+  const {isBalanced, difference} = calculateTotals(listCompleteLines(draft));
 
   const sentences: string[] = [];
   if (edit) {
@@ -26,7 +31,7 @@ export function BoardAnnouncer(): ReactElement {
     sentences.push(t('drill.balanced'));
   } else if (difference > 0) {
     sentences.push(t('drill.unbalanced', {difference: formatYen(difference)}));
-  } else if (wasChecked && !edit) {
+  } else if (balanceCheckCount > 0 && !edit) {
     sentences.push(t('drill.nothingToBalance'));
   }
   const message = sentences.join(' ');
@@ -40,6 +45,12 @@ export function BoardAnnouncer(): ReactElement {
       {message}
     </AppText>
   );
+});
+
+/** Tells a screen reader about each placement and the balance, once they have painted. */
+export function BoardAnnouncer(): ReactElement {
+  const board = useDeferredValue(useAppSelector(state => state.board));
+  return <Announcement board={board} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,10 +6,10 @@ import {
   type ReactElement,
 } from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useStore} from 'react-redux';
 import {findEmptySlot, type SlotAddress} from '../../../domain/board';
 import {MAX_LINES_PER_SIDE} from '../../../domain/journal';
 import type {RootState} from '../../../store/createAppStore';
+import {useAppStore} from '../../../store/hooks';
 import {PAGE_STYLE} from '../../../theme/metrics';
 import {useDragController} from '../drag/DragContext';
 
@@ -29,7 +29,7 @@ function findActiveSlot(board: RootState['board']): SlotAddress {
  * opens at its top, and each action then brings the active line into view.
  */
 export function BoardViewport({children}: PropsWithChildren): ReactElement {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const {geometry} = useDragController();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);

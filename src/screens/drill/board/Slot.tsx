@@ -1,25 +1,13 @@
-import {memo, useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {shallowEqual} from 'react-redux';
-import {AppText} from '../../../components/AppText';
-import {findEmptySlot, getCard, type SlotAddress} from '../../../domain/board';
-import {tapSlot} from '../../../store/boardThunks';
-import type {RootState} from '../../../store/createAppStore';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {memo, useDeferredValue, useMemo, type ReactElement} from 'react';
+import {getCard, type SlotAddress} from '../../../domain/board';
+import {useAppSelector} from '../../../store/hooks';
 import {selectDraft} from '../../../store/selectors';
-import {createStylesHook} from '../../../theme/styles';
-import {CardFace, useCardStyles} from '../CardFace';
-import {formatCard} from '../cardText';
 import {useDragController} from '../drag/DragContext';
-import {DraggableCard} from '../drag/DraggableCard';
+import {DragHandle} from '../drag/DragHandle';
+import {SlotButton} from './SlotButton';
 
-/** Whether the next card tap, or the open keypad, fills `slot`. */
-function selectIsTarget({board}: RootState, slot: SlotAddress): boolean {
-  const target =
-    board.keypad?.slot ??
-    findEmptySlot(board.draft, board.activeSide, slot.kind);
-  return shallowEqual(target, slot);
-}
+/** Below Android's scroll threshold of 8, so a drag wins over the board's scrolling. */
+const MIN_DRAG_DISTANCE = 7;
 
 interface SlotProps extends SlotAddress {
   readonly width: number;
@@ -31,53 +19,20 @@ export const Slot = memo(function SlotView({
   kind,
   width,
 }: SlotProps): ReactElement {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const cardStyles = useCardStyles();
-  const dispatch = useAppDispatch();
-  const {geometry} = useDragController();
   const slot = useMemo(() => ({side, index, kind}), [side, index, kind]);
-  const card = useAppSelector(state => getCard(selectDraft(state), slot));
-  const isTarget = useAppSelector(state => selectIsTarget(state, slot));
-  const kindName = t(`drill.kinds.${kind}`);
-  return (
-    <DraggableCard
-      card={card}
-      slot={slot}
-      viewRef={geometry.getSlotRef(slot)}
-      testID={`${kind}-slot-${side}-${index}`}
-      label={t('drill.slotLabel', {
-        side: t(`common.sides.${side}`),
-        number: index + 1,
-        kind: kindName,
-        content: card === null ? t('drill.emptySlot') : formatCard(card),
-      })}
-      style={[
-        cardStyles.card,
-        card === null ? styles.empty : cardStyles[kind],
-        isTarget && styles.target,
-        {width},
-      ]}
-      onPress={() => dispatch(tapSlot(slot))}>
-      {card === null ? (
-        <AppText
-          size="caption"
-          color={isTarget ? 'primary' : 'secondary'}
-          maxFontSizeMultiplier={1.15}>
-          {kindName}
-        </AppText>
-      ) : (
-        <CardFace card={card} width={width} />
-      )}
-    </DraggableCard>
+  const viewRef = useDragController().geometry.getSlotRef(slot);
+  // Deferred, so that the gesture is reconfigured after the card has painted.
+  const card = useDeferredValue(
+    useAppSelector(state => getCard(selectDraft(state), slot)),
+  );
+  return useMemo(
+    () => (
+      <DragHandle
+        minDistance={MIN_DRAG_DISTANCE}
+        source={card === null ? null : {card, slot, viewRef}}>
+        <SlotButton ref={viewRef} slot={slot} width={width} />
+      </DragHandle>
+    ),
+    [card, slot, viewRef, width],
   );
 });
-
-const useStyles = createStylesHook(palette => ({
-  empty: {borderColor: palette.outline, borderStyle: 'dashed'},
-  target: {
-    borderColor: palette.primary.text,
-    borderStyle: 'solid',
-    borderWidth: 2,
-  },
-}));

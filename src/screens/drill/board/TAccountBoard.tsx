@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {countVisibleLines} from '../../../domain/board';
 import type {Side} from '../../../domain/journal';
@@ -23,12 +23,14 @@ function Column({side}: ColumnProps): ReactElement {
   const lineCount = useAppSelector(state =>
     countVisibleLines(selectDraft(state), side),
   );
+  // A new spare line mounts after the card that caused it has painted.
+  const length = Math.min(lineCount, useDeferredValue(lineCount));
   const slotsWidth = (useContentWidth() - RULE_WIDTH) / 2 - 3 * SLOT_GAP;
   const amountWidth = Math.round(slotsWidth * AMOUNT_WIDTH_RATIO);
   const accountWidth = slotsWidth - amountWidth;
   return (
     <View style={styles.column}>
-      {Array.from({length: lineCount}, (_, index) => (
+      {Array.from({length}, (_, index) => (
         <View key={index} style={styles.line}>
           <Slot side={side} index={index} kind="account" width={accountWidth} />
           <Slot side={side} index={index} kind="amount" width={amountWidth} />

@@ -1,4 +1,4 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, type RefObject} from 'react';
 import type {View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 import type {Card, SlotAddress} from '../../../domain/board';
@@ -9,7 +9,7 @@ export interface DragSource {
   readonly card: Card;
   /** Absent for a card in the tray. */
   readonly slot?: SlotAddress;
-  readonly view: View | null;
+  readonly viewRef: RefObject<View | null>;
 }
 
 export interface DragController {
@@ -19,6 +19,8 @@ export interface DragController {
   readonly startDrag: (source: DragSource) => void;
   /** `dropPoint` is null when the system cancelled the gesture. */
   readonly endDrag: (dropPoint: Point | null) => void;
+  /** Returns whether the latest touch or click became a drag, and clears that flag. */
+  readonly takeDragFlag: () => boolean;
 }
 
 export const DragContext = createContext<DragController | null>(null);

@@ -31,6 +31,7 @@ export function DragLayer({children}: PropsWithChildren): ReactElement {
   const controller = useMemo((): DragController => {
     const geometry = createBoardGeometry();
     let activeDrag: Drag | null = null;
+    let wasDragged = false;
     const showActiveDrag = (): void => setVisibleDrag(activeDrag);
 
     function springBack({sourceBounds}: DragLayout): void {
@@ -46,9 +47,15 @@ export function DragLayer({children}: PropsWithChildren): ReactElement {
     return {
       geometry,
       pointer,
+      takeDragFlag() {
+        const flag = wasDragged;
+        wasDragged = false;
+        return flag;
+      },
       startDrag(source) {
+        wasDragged = true;
         const layout = geometry.measureDragLayout(
-          source.view,
+          source.viewRef.current,
           getCardKind(source.card),
         );
         activeDrag = layout && {...source, layout};
@@ -76,7 +83,11 @@ export function DragLayer({children}: PropsWithChildren): ReactElement {
       <View
         ref={controller.geometry.layerRef}
         collapsable={false}
-        style={styles.layer}>
+        style={styles.layer}
+        onStartShouldSetResponderCapture={() => {
+          controller.takeDragFlag();
+          return false;
+        }}>
         {children}
         {visibleDrag && (
           <DragPreview card={visibleDrag.card} layout={visibleDrag.layout} />

@@ -17,6 +17,11 @@ import {Countdown} from './Countdown';
 import {DrainingBar} from './DrainingBar';
 import {RunningScore} from './RunningScore';
 
+function PositionCounter(): ReactElement {
+  const position = useAppSelector(state => state.board.position);
+  return <QuestionCounter testID="drill-progress" position={position} />;
+}
+
 function PositionBar(): ReactElement {
   const fraction = useAppSelector(
     state => (state.board.position + 1) / selectQuestionCount(state),
@@ -29,7 +34,7 @@ export function DrillHeader(): ReactElement {
   const mode = useAppSelector(selectMode);
   const level = useAppSelector(state => selectRun(state)?.session.level);
   const {timeLimit, scoring, feedback} = useAppSelector(selectModeRules);
-  const counter = <QuestionCounter testID="drill-progress" />;
+  const counter = <PositionCounter />;
   return (
     <>
       <StackHeader>

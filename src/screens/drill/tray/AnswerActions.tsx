@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useDeferredValue, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
 import {AppDialog} from '../../../components/AppDialog';
@@ -17,16 +17,17 @@ import {submitAnswer} from '../../../store/sessionThunks';
 import {formatYen} from '../../../utils/format';
 import {useSubmission} from '../useSubmission';
 
-function SubmitButton(): ReactElement {
+interface SubmitButtonProps {
+  readonly isEnabled: boolean;
+}
+
+const SubmitButton = memo(function SubmitButtonView({
+  isEnabled,
+}: SubmitButtonProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const submitBoard = useSubmission(submitAnswer);
   const [warning, setWarning] = useState<SubmitWarning | null>(null);
-  // After a timeout whose write failed, even an empty board must be submittable.
-  const isEnabled = useAppSelector(
-    state =>
-      state.session.isExpired || hasCompleteLineOnEachSide(selectDraft(state)),
-  );
 
   function requestSubmission(): void {
     if (!dispatch(confirmKeypad())) {
@@ -77,6 +78,15 @@ function SubmitButton(): ReactElement {
       )}
     </>
   );
+});
+
+function SubmitAction(): ReactElement {
+  // After a timeout whose write failed, even an empty board must be submittable.
+  const isEnabled = useAppSelector(
+    state =>
+      state.session.isExpired || hasCompleteLineOnEachSide(selectDraft(state)),
+  );
+  return <SubmitButton isEnabled={useDeferredValue(isEnabled) && isEnabled} />;
 }
 
 export function AnswerActions(): ReactElement {
@@ -92,7 +102,7 @@ export function AnswerActions(): ReactElement {
         title={t('drill.checkBalance')}
         onPress={() => dispatch(balanceChecked())}
       />
-      <SubmitButton />
+      <SubmitAction />
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement} from 'react';
+import {memo, useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {
@@ -36,11 +36,11 @@ function Flash({isBalanced}: FlashProps): ReactElement {
   );
 }
 
-function BarText(props: AppTextProps): ReactElement {
+const BarText = memo(function BarTextView(props: AppTextProps): ReactElement {
   return (
     <AppText size="caption" isBold maxFontSizeMultiplier={1.3} {...props} />
   );
-}
+});
 
 export function BalanceBar(): ReactElement {
   const {t} = useTranslation();

@@ -1,4 +1,4 @@
-import {memo, useRef, type ReactElement} from 'react';
+import {memo, useRef, type ReactElement, type RefAttributes} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -9,33 +9,38 @@ import {selectDraft} from '../../../store/selectors';
 import {createStylesHook} from '../../../theme/styles';
 import {CardFace, useCardStyles} from '../CardFace';
 import {formatCard} from '../cardText';
-import {DraggableCard} from '../drag/DraggableCard';
+import {CardButton} from '../drag/CardButton';
+import {DragHandle} from '../drag/DragHandle';
+
+/** A tap on a moving train slides a little, and must still count as a tap. */
+const MIN_DRAG_DISTANCE = 12;
 
 interface TrayCardProps {
   readonly card: Card;
   readonly width: number;
 }
 
-export const TrayCard = memo(function TrayCardView({
+function TrayButton({
+  ref,
   card,
   width,
-}: TrayCardProps): ReactElement {
+}: TrayCardProps & RefAttributes<View>): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const cardStyles = useCardStyles();
   const dispatch = useAppDispatch();
-  const viewRef = useRef<View>(null);
   const useCount = useAppSelector(state =>
     countPlacements(selectDraft(state), card),
   );
   const kind = getCardKind(card);
   const text = formatCard(card);
   return (
-    <DraggableCard
-      card={card}
-      viewRef={viewRef}
+    <CardButton
+      ref={ref}
       testID={`${kind}-card-${card}`}
-      label={useCount > 0 ? t('drill.usedCard', {card: text, useCount}) : text}
+      aria-label={
+        useCount > 0 ? t('drill.usedCard', {card: text, useCount}) : text
+      }
       style={[cardStyles.card, cardStyles[kind], {width}]}
       onPress={() => dispatch(tapCard(card))}>
       <CardFace card={card} width={width} />
@@ -50,7 +55,19 @@ export const TrayCard = memo(function TrayCardView({
           </AppText>
         </View>
       )}
-    </DraggableCard>
+    </CardButton>
+  );
+}
+
+export const TrayCard = memo(function TrayCardView({
+  card,
+  width,
+}: TrayCardProps): ReactElement {
+  const viewRef = useRef<View>(null);
+  return (
+    <DragHandle minDistance={MIN_DRAG_DISTANCE} source={{card, viewRef}}>
+      <TrayButton ref={viewRef} card={card} width={width} />
+    </DragHandle>
   );
 });
 

@@ -136,6 +136,7 @@ export function BackupStepContent({step}: StepProps): ReactElement {
   return (
     <View
       testID="backup-step"
+      collapsable={false}
       aria-live={step.kind === 'progress' ? 'off' : 'polite'}
       style={useStyles().content}>
       <StepDetails step={step} />
