@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {subscribeToBanner} from '../store/adThunks';
+import {backgroundChanged} from '../store/appSlice';
 import {pauseClock, resumeClock} from '../store/clockThunks';
 import {useAppDispatch} from '../store/hooks';
 import {launchApp} from '../store/launchApp';
@@ -21,8 +22,10 @@ export function useAppLifecycle(): void {
     // iOS reports `inactive` for Notification Center, which must restart nothing.
     const subscription = AppState.addEventListener('change', status => {
       if (status === 'background') {
+        dispatch(backgroundChanged(true));
         dispatch(pauseClock());
       } else if (status === 'active') {
+        dispatch(backgroundChanged(false));
         dispatch(refreshDate());
         dispatch(resumeClock());
       }

@@ -13,12 +13,14 @@ type LaunchStatus = 'loading' | 'ready' | 'failed';
 
 interface AppSliceState {
   launchStatus: LaunchStatus;
+  isInBackground: boolean;
   today: LocalDate;
   notice: Notice | null;
 }
 
 const initialState: AppSliceState = {
   launchStatus: 'loading',
+  isInBackground: false,
   today: '',
   notice: null,
 };
@@ -29,6 +31,9 @@ export const appSlice = createSlice({
   reducers: {
     launchStatusChanged(state, action: PayloadAction<LaunchStatus>) {
       state.launchStatus = action.payload;
+    },
+    backgroundChanged(state, action: PayloadAction<boolean>) {
+      state.isInBackground = action.payload;
     },
     dateChanged(state, action: PayloadAction<LocalDate>) {
       state.today = action.payload;
@@ -42,5 +47,10 @@ export const appSlice = createSlice({
   },
 });
 
-export const {launchStatusChanged, dateChanged, noticeShown, noticeDismissed} =
-  appSlice.actions;
+export const {
+  launchStatusChanged,
+  backgroundChanged,
+  dateChanged,
+  noticeShown,
+  noticeDismissed,
+} = appSlice.actions;

@@ -1,23 +1,10 @@
 import type {SessionRun} from '../domain/session';
-import {
-  addElapsedTime,
-  updateOpenItem,
-  type EngineContext,
-} from '../domain/sessionEngine';
-import type {Services} from '../services/types';
+import {addElapsedTime, updateOpenItem} from '../domain/sessionEngine';
 import type {AppThunk} from './createAppStore';
 import {runSaved} from './learnerSlice';
 import {runWrite} from './runWrite';
+import {selectDeadline} from './selectors';
 import {saveFailed, saveStarted} from './sessionSlice';
-
-export function createEngineContext(services: Services): EngineContext {
-  return {
-    now: services.clock.getCurrentDate(),
-    random: services.random,
-    generateId: services.generateId,
-    getVariant: services.questionBank.getVariant,
-  };
-}
 
 /** The run with the board and the clock as they are now; null without an open question. */
 export function captureRun(): AppThunk<SessionRun | null> {
@@ -27,9 +14,11 @@ export function captureRun(): AppThunk<SessionRun | null> {
       return null;
     }
     const now = clock.getMonotonicTime();
+    // Tests the deadline as the countdown does: `now - clockStartedAt` can round below the limit.
+    const hasExpired = now >= (selectDeadline(getState()) ?? Infinity);
     return addElapsedTime(
       updateOpenItem(session.run, () => ({draft: board.draft})),
-      now - (session.clockStartedAt ?? now),
+      hasExpired ? Infinity : now - (session.clockStartedAt ?? now),
     );
   };
 }

@@ -27,7 +27,7 @@ export const sessionSlice = createSlice({
   reducers: {
     questionOpened(
       _state,
-      action: PayloadAction<{run: SessionRun; clockStartedAt: number}>,
+      action: PayloadAction<{run: SessionRun; clockStartedAt: number | null}>,
     ) {
       return {...initialState, ...action.payload, isQuestionOpen: true};
     },

@@ -2,13 +2,18 @@ import type {LevelFilter, Question} from '../domain/content';
 import {MODE_RULES} from '../domain/modes';
 import {filterQuestions, getNextVariantIndex} from '../domain/selection';
 import {abandonSession, type Mode, type SessionRun} from '../domain/session';
-import {createRun, getRemainingMs, submitDrafts} from '../domain/sessionEngine';
-import type {SoundName} from '../services/types';
+import {
+  createRun,
+  getRemainingMs,
+  submitDrafts,
+  type EngineContext,
+} from '../domain/sessionEngine';
+import type {Services, SoundName} from '../services/types';
 import {questionPrepared} from './boardSlice';
 import type {AppThunk} from './createAppStore';
 import {refreshDate} from './learnerThunks';
 import {playSound} from './playSound';
-import {captureRun, commitRun, createEngineContext} from './runPersistence';
+import {captureRun, commitRun} from './runPersistence';
 import {
   selectActiveRun,
   selectEdition,
@@ -27,6 +32,15 @@ export interface SessionRequest {
   readonly questions?: readonly Question[];
   /** Serves this variant, in place of each question's next one. */
   readonly variantIndex?: number;
+}
+
+function createEngineContext(services: Services): EngineContext {
+  return {
+    now: services.clock.getCurrentDate(),
+    random: services.random,
+    generateId: services.generateId,
+    getVariant: services.questionBank.getVariant,
+  };
 }
 
 function drawQuestions({
@@ -67,7 +81,11 @@ export function openQuestion(): AppThunk<boolean> {
     if (!run || isQuestionOpen || isSaving) {
       return false;
     }
-    dispatch(questionOpened({run, clockStartedAt: clock.getMonotonicTime()}));
+    // The write that starts a session can finish after the app has entered the background.
+    const clockStartedAt = getState().app.isInBackground
+      ? null
+      : clock.getMonotonicTime();
+    dispatch(questionOpened({run, clockStartedAt}));
     return true;
   };
 }

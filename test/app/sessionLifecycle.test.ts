@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {bundledBank} from '../bundledQuestions';
 import {
+  advanceTime,
   answerQuestion,
   enterLines,
   pressElements,
@@ -145,3 +146,22 @@ it("starts today's count again after local midnight", async () => {
   expect(screen.getByTestId('today-attempt-count')).toHaveTextContent('0');
   expect(screen.getByTestId('overall-accuracy')).toHaveTextContent('100%');
 });
+
+it.each([
+  ['timeAttack', '20', '19'],
+  ['mockExam', '15:00', '14:59'],
+])(
+  'holds the %s clock when the app enters the background during the first write',
+  async (mode, expectedStartTime, expectedNextTime) => {
+    await renderApp();
+    await pressElements(`mode-${mode}`);
+    fireEvent.press(screen.getByTestId('start-session'));
+    await setAppState('background');
+    await advanceTime(30_000);
+    await setAppState('active');
+    const countdown = screen.getByTestId('countdown');
+    expect(countdown).toHaveTextContent(expectedStartTime);
+    await advanceTime(1000);
+    expect(countdown).toHaveTextContent(expectedNextTime);
+  },
+);

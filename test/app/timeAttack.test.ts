@@ -128,3 +128,13 @@ describe('during a session', () => {
     expectText('today-attempt-count', '1');
   });
 });
+
+it('submits at a deadline that floating-point subtraction would miss', async () => {
+  // (timeMs + 20_000) - timeMs is slightly below 20_000.
+  let timeMs = 20_000.2;
+  services.clock.getMonotonicTime = () => timeMs;
+  await startSession('timeAttack');
+  timeMs += 20_000;
+  await advanceTime(20_000);
+  expect(screen.getByTestId('timed-out')).toBeVisible();
+});
