@@ -11,12 +11,17 @@ import {leaveSession} from './sessionThunks';
 
 /** An app update may have changed or removed a question of the stored session. */
 function canResumeRun(run: SessionRun, questionBank: QuestionBank): boolean {
-  return (
-    MODE_RULES[run.session.mode].isResumable &&
-    run.items
+  if (!MODE_RULES[run.session.mode].isResumable) {
+    return false;
+  }
+  try {
+    return run.items
       .slice(run.attempts.length)
-      .every(item => getQuestionStatus(questionBank, item) === 'current')
-  );
+      .every(item => getQuestionStatus(questionBank, item) === 'current');
+  } catch {
+    // Home throws the same `ContentError` to the error boundary, and the session stays stored.
+    return true;
+  }
 }
 
 /** Loads the stored state. No screen, and so no ad request, comes before it ends. */

@@ -57,6 +57,19 @@ describe('the error boundary', () => {
     );
   });
 
+  it('reports invalid questions while a session is stored, and keeps the session', async () => {
+    const {storage} = await renderApp();
+    await startSession('standard');
+    await restartApp({
+      storage,
+      questionBank: createQuestionBank({...bundledContent, questions: []}),
+    });
+    expect(screen.getByTestId('error-content')).toBeVisible();
+
+    await restartApp({storage});
+    expect(screen.getByTestId('resume-session')).toBeVisible();
+  });
+
   it('reports invalid variants on first use', async () => {
     await renderApp({
       questionBank: createQuestionBank({...bundledContent, variants: {}}),
