@@ -10,7 +10,7 @@ import {createAssets} from './createAssets';
 import {createFonts} from './createFonts';
 import {loadAllTopics} from './loadTemplates';
 import {assertNoRuleErrors} from './RuleError';
-import {runCommand} from './runCommand';
+import {runCli} from './runCli';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../src/assets');
 
@@ -48,7 +48,7 @@ async function createOutputFiles(): Promise<OutputFile[]> {
   return [...contentFiles, ...fontFiles];
 }
 
-runCommand(async () => {
+runCli(async () => {
   const {values: options} = parseArgs({options: {check: {type: 'boolean'}}});
   const staleFiles = (await createOutputFiles()).filter(
     ({filePath, bytes}) =>

@@ -2,9 +2,9 @@ import {parseArgs} from 'node:util';
 import {EDITIONS, VARIANT_COUNT} from '../src/domain/content';
 import {bundledContent} from '../src/services/bundledContent';
 import {createQuestionBank} from '../src/services/questionBank';
-import {runCommand} from './runCommand';
+import {runCli} from './runCli';
 
-runCommand(() => {
+runCli(() => {
   const {values: options} = parseArgs({
     options: {edition: {type: 'string'}, 'without-answers': {type: 'boolean'}},
   });

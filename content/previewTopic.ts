@@ -6,7 +6,7 @@ import {compileQuestions, SUBSET_RULES} from './compileQuestions';
 import {loadTopic} from './loadTemplates';
 import {assertNoRuleErrors} from './RuleError';
 import {calculatePositionShares} from './rules/bankRules';
-import {runCommand} from './runCommand';
+import {runCli} from './runCli';
 
 function parseVariantIndex(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) >= VARIANT_COUNT) {
@@ -39,7 +39,7 @@ function formatVariant(question: Question, variantIndex: number): string {
   ].join('\n');
 }
 
-runCommand(() => {
+runCli(() => {
   const {values: options, positionals: topicIds} = parseArgs({
     allowPositionals: true,
     options: {variant: {type: 'string', multiple: true, default: ['0']}},

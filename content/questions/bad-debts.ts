@@ -1,4 +1,4 @@
-import {deriveDigitSlips} from '../digitSlips';
+import {deriveDigitErrors} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -142,7 +142,7 @@ export default [
     },
     deriveValues: ({writtenOffAmount, recovery}) => ({
       remainder: writtenOffAmount - recovery,
-      misreadAmount: deriveDigitSlips(recovery).misreadAmount,
+      misreadAmount: deriveDigitErrors(recovery).misreadAmount,
     }),
     text: '前期に貸倒れとして処理した売掛金¥{writtenOffAmount}のうち、¥{recovery}が当期になって普通預金口座に振り込まれた。',
     entry: {

@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -10,7 +10,7 @@ export default [
       payingBranch: ['仙台', '横浜', '神戸'],
       debtorBranch: ['札幌', '金沢', '福岡'],
     },
-    deriveValues: ({amount}) => deriveDigitSlips(amount),
+    deriveValues: ({amount}) => deriveDigitErrors(amount),
     text: '{payingBranch}支店は、{debtorBranch}支店の買掛金¥{amount}を自店の普通預金口座から支払い、自店の帳簿に記帳した。当社は本店集中計算制度を採用している。',
     entry: {debit: {本店: 'amount'}, credit: {普通預金: 'amount'}},
     accountDistractors: {
@@ -23,7 +23,7 @@ export default [
       仕入: '仕入は{debtorBranch}支店が商品を受け取ったときに計上済みなので、代金の支払時には計上しません。',
       当座預金: {confusedWith: '普通預金'},
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '本店集中計算制度では、支店どうしの取引を、それぞれの支店が本店と取引したものとして記帳します。',
       '{payingBranch}支店は本店のために¥{amount}を支払ったと考え、本店勘定を借方に、普通預金（資産の減少）を貸方に記入します。',

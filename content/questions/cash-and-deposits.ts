@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -96,7 +96,7 @@ export default [
     version: 1,
     isRemovedIn2027: true,
     parameters: {amount: createRange(120_000, 880_000, 10_000)},
-    deriveValues: ({amount}) => deriveDigitSlips(amount),
+    deriveValues: ({amount}) => deriveDigitErrors(amount),
     text: '売掛金¥{amount}の回収として、得意先が振り出した小切手を受け取り、金庫に保管した。',
     entry: {debit: {現金: 'amount'}, credit: {売掛金: 'amount'}},
     accountDistractors: {
@@ -107,7 +107,7 @@ export default [
       売上: '売上は商品を引き渡したときに計上済みなので、代金の回収時には計上しません。',
       買掛金: {confusedWith: '売掛金'},
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '他社が振り出した小切手は銀行ですぐに換金できるため、簿記では現金として扱います。',
       '現金（資産の増加）を借方に、回収した売掛金（資産の減少）を貸方に記入します。',
@@ -119,7 +119,7 @@ export default [
     version: 1,
     isRemovedIn2027: true,
     parameters: {amount: createRange(110_000, 790_000, 10_000)},
-    deriveValues: ({amount}) => deriveDigitSlips(amount),
+    deriveValues: ({amount}) => deriveDigitErrors(amount),
     text: '先月掛けで仕入れた商品の代金¥{amount}を支払うため、小切手を振り出して仕入先に渡した。',
     entry: {debit: {買掛金: 'amount'}, credit: {当座預金: 'amount'}},
     accountDistractors: {
@@ -129,7 +129,7 @@ export default [
         '振り出したのは約束手形ではなく小切手なので、当座預金を減らします。',
       未払金: {confusedWith: '買掛金'},
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '自社が振り出した小切手は当座預金口座から支払われるため、振り出した時点で当座預金を減らします。',
       '買掛金（負債の減少）を借方に、当座預金（資産の減少）を貸方に記入します。',

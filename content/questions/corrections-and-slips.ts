@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -6,7 +6,7 @@ export default [
     id: 'corrections-and-slips-collection-recorded-as-sale',
     version: 1,
     parameters: {amount: createRange(110_000, 890_000, 10_000)},
-    deriveValues: ({amount}) => deriveDigitSlips(amount),
+    deriveValues: ({amount}) => deriveDigitErrors(amount),
     text: '今月、得意先から掛け代金¥{amount}が普通預金口座に振り込まれた際、誤って貸方を売上と記帳していたことがわかった。誤っている部分だけを訂正した。',
     entry: {debit: {売上: 'amount'}, credit: {売掛金: 'amount'}},
     accountDistractors: {
@@ -18,7 +18,7 @@ export default [
       前受金:
         '入金は販売済みの商品の代金であり、引渡し前の手付金ではありません。',
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '正しくは「普通預金／売掛金」とするところを「普通預金／売上」と記帳しており、誤りは貸方だけです。',
       '余分に計上した売上¥{amount}を借方に記入して取り消し、減らしていなかった売掛金（資産の減少）を貸方に記入します。',

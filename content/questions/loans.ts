@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -121,7 +121,7 @@ export default [
         interest,
         principalPlusInterest: principal + interest,
         principalLessInterest: principal - interest,
-        shiftedAmount: deriveDigitSlips(principal).shiftedAmount,
+        shiftedAmount: deriveDigitErrors(principal).shiftedAmount,
       };
     },
     text: '当社の取締役から運転資金¥{principal}を期間1年、年利率{ratePercent}%で借り入れ、普通預金口座に振込みを受けた。利息は返済時に支払う。',
@@ -140,7 +140,7 @@ export default [
         '返済時に支払う元金と利息の合計ですが、借入時に記入するのは元金だけです。',
       principalLessInterest:
         '利息は後払いなので、入金額からは差し引かれていません。',
-      shiftedAmount: DIGIT_SLIP_NOTES.shiftedAmount,
+      shiftedAmount: DIGIT_ERROR_NOTES.shiftedAmount,
     },
     explanation: [
       '取締役などの役員から借りたお金は、銀行などからの借入れと区別し、役員借入金（負債の増加）として貸方に記入します。',

@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 const CARRIED_FORWARD_MERCHANDISE_NOTE =
@@ -10,7 +10,7 @@ export default [
     version: 1,
     parameters: {price: createRange(20_000, 98_000, 1_000)},
     firstVariant: {price: 50_000},
-    deriveValues: ({price}) => deriveDigitSlips(price),
+    deriveValues: ({price}) => deriveDigitErrors(price),
     text: '商品を¥{price}で販売し、代金は現金で受け取った。',
     entry: {debit: {現金: 'price'}, credit: {売上: 'price'}},
     accountDistractors: {
@@ -20,7 +20,7 @@ export default [
       買掛金:
         '買掛金は仕入れた商品の代金を後で支払う義務なので、販売した側には生じません。',
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '商品を引き渡したときは、販売価格の¥{price}を売上（収益の発生）として貸方に記入します。',
       '代金はその場で受け取っているので、借方は現金（資産の増加）です。',
@@ -149,7 +149,7 @@ export default [
       return {
         unitCost,
         returnedSales: unitPrice * quantity,
-        shiftedSales: deriveDigitSlips(unitPrice * quantity).shiftedAmount,
+        shiftedSales: deriveDigitErrors(unitPrice * quantity).shiftedAmount,
         returnedCost: unitCost * quantity,
         margin: (unitPrice - unitCost) * quantity,
       };
@@ -192,7 +192,7 @@ export default [
       return {
         deposit,
         remainder: price - deposit,
-        shiftedDeposit: deriveDigitSlips(deposit).shiftedAmount,
+        shiftedDeposit: deriveDigitErrors(deposit).shiftedAmount,
       };
     },
     text: '来月入荷する予定の商品¥{price}を注文し、代金の{depositPercent}%を手付金として普通預金口座から振り込んだ。',

@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -55,7 +55,7 @@ export default [
     version: 1,
     isRemovedIn2027: true,
     parameters: {amount: createRange(160_000, 940_000, 10_000)},
-    deriveValues: ({amount}) => deriveDigitSlips(amount),
+    deriveValues: ({amount}) => deriveDigitErrors(amount),
     text: '先月掛けで仕入れた商品の代金¥{amount}を支払うため、2か月後を満期日とする約束手形を振り出して仕入先に渡した。',
     entry: {debit: {買掛金: 'amount'}, credit: {支払手形: 'amount'}},
     accountDistractors: {
@@ -65,7 +65,7 @@ export default [
         '当座預金が減るのは手形が決済される満期日で、振り出した時点では減りません。',
       仕入: '仕入は商品を受け取った先月に計上済みなので、手形の振出時には計上しません。',
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '掛け代金の支払いに約束手形を振り出すと、買掛金¥{amount}は、満期日に手形の金額を支払う義務に変わります。',
       '買掛金（負債の減少）を借方に、支払手形（負債の増加）を貸方に記入します。',
@@ -135,7 +135,7 @@ export default [
     },
     deriveValues: ({amount, remainder}) => ({
       balance: amount + remainder,
-      shiftedAmount: deriveDigitSlips(amount).shiftedAmount,
+      shiftedAmount: deriveDigitErrors(amount).shiftedAmount,
     }),
     text: '得意先に対する掛け代金¥{balance}のうち¥{amount}について、電子債権記録機関で発生記録が行われたとの通知を取引銀行から受けた。',
     entry: {debit: {電子記録債権: 'amount'}, credit: {売掛金: 'amount'}},
@@ -150,7 +150,7 @@ export default [
       balance:
         '掛け代金の全額ですが、振り替えるのは発生記録が行われた分だけです。',
       remainder: '発生記録が行われず、売掛金のまま残る金額です。',
-      shiftedAmount: DIGIT_SLIP_NOTES.shiftedAmount,
+      shiftedAmount: DIGIT_ERROR_NOTES.shiftedAmount,
     },
     explanation: [
       '得意先に対する売掛金のうち、発生記録が行われた¥{amount}だけが電子記録債権に変わります。',
@@ -197,7 +197,7 @@ export default [
     id: 'notes-and-electronic-claims-payable-settled',
     version: 1,
     parameters: {amount: createRange(180_000, 960_000, 10_000)},
-    deriveValues: ({amount}) => deriveDigitSlips(amount),
+    deriveValues: ({amount}) => deriveDigitErrors(amount),
     text: '電子債権記録機関での発生記録にもとづいて計上していた仕入代金の債務¥{amount}が、支払期日に当座預金口座から引き落とされた。',
     entry: {debit: {電子記録債務: 'amount'}, credit: {当座預金: 'amount'}},
     accountDistractors: {
@@ -207,7 +207,7 @@ export default [
       普通預金: {confusedWith: '当座預金'},
       仕入: '仕入は商品を受け取ったときに計上済みなので、代金の決済時には計上しません。',
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '仕入代金¥{amount}は発生記録のときに電子記録債務へ振り替えてあるので、決済で消えるのは買掛金ではなく電子記録債務です。',
       '電子記録債務（負債の減少）を借方に、当座預金（資産の減少）を貸方に記入します。',
@@ -224,7 +224,7 @@ export default [
     },
     deriveValues: ({amount, remainder}) => ({
       balance: amount + remainder,
-      shiftedAmount: deriveDigitSlips(amount).shiftedAmount,
+      shiftedAmount: deriveDigitErrors(amount).shiftedAmount,
     }),
     text: '発生記録にもとづいて売掛金から振り替えていた債権¥{balance}のうち、¥{amount}が支払期日を迎え、普通預金口座に入金された。',
     entry: {debit: {普通預金: 'amount'}, credit: {電子記録債権: 'amount'}},
@@ -238,7 +238,7 @@ export default [
     amountDistractors: {
       balance: '債権の全額ですが、減らすのは支払期日に入金された分だけです。',
       remainder: 'まだ支払期日が来ておらず、電子記録債権のまま残る金額です。',
-      shiftedAmount: DIGIT_SLIP_NOTES.shiftedAmount,
+      shiftedAmount: DIGIT_ERROR_NOTES.shiftedAmount,
     },
     explanation: [
       '発生記録によって売掛金から振り替えた債権は電子記録債権で、入金された¥{amount}だけが消滅します。',

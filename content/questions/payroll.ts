@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 /** Rounds to ¥1,000, so that a withholding is proportional to `grossSalary` and easy to subtract. */
@@ -11,7 +11,7 @@ export default [
     id: 'payroll-premium-advanced',
     version: 1,
     parameters: {premium: createRange(12_000, 68_000, 1_000)},
-    deriveValues: ({premium}) => deriveDigitSlips(premium),
+    deriveValues: ({premium}) => deriveDigitErrors(premium),
     text: '従業員が個人で契約している生命保険の保険料¥{premium}を、本人に代わって現金で支払った。この分は来月の給料から差し引く。',
     entry: {debit: {従業員立替金: 'premium'}, credit: {現金: 'premium'}},
     accountDistractors: {
@@ -22,7 +22,7 @@ export default [
         '個人で契約した生命保険は社会保険ではなく、そのためのお金を預かってもいません。',
       給料: '給料を計上するのは来月の支給時で、今回は保険料を立て替えただけです。',
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '従業員が負担すべき保険料は、会社が支払っても会社の費用にはなりません。',
       '後で本人から回収する¥{premium}を従業員立替金（資産の増加）として借方に、現金（資産の減少）を貸方に記入します。',

@@ -1,4 +1,4 @@
-import {deriveDigitSlips} from '../digitSlips';
+import {deriveDigitErrors} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -77,7 +77,7 @@ export default [
       return {
         provision,
         provisionLessBalance: provision - balance,
-        shiftedProvision: deriveDigitSlips(provision).shiftedAmount,
+        shiftedProvision: deriveDigitErrors(provision).shiftedAmount,
       };
     },
     text: '決算で、保証期間が終了した商品保証引当金の残高¥{balance}を洗替法で戻し入れ、当期の売上高¥{sales}の{estimatePercent}%を引き当てた。仕訳は相殺しない。',
@@ -127,7 +127,8 @@ export default [
       withholding: createRange(30_000, 190_000, 5_000),
     },
     deriveValues: ({benefit, withholding}) => {
-      const {shiftedAmount: shiftedWithholding} = deriveDigitSlips(withholding);
+      const {shiftedAmount: shiftedWithholding} =
+        deriveDigitErrors(withholding);
       return {
         netPayment: benefit - withholding,
         benefitPlusWithholding: benefit + withholding,

@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -127,7 +127,7 @@ export default [
     version: 1,
     isRemovedIn2027: true,
     parameters: {faceValue: createRange(150_000, 890_000, 10_000)},
-    deriveValues: ({faceValue}) => deriveDigitSlips(faceValue),
+    deriveValues: ({faceValue}) => deriveDigitErrors(faceValue),
     text: '先月仕入れた商品の掛け代金を支払うため、売上代金として受け取っていた得意先振出しの約束手形¥{faceValue}を裏書譲渡した。',
     entry: {debit: {買掛金: 'faceValue'}, credit: {受取手形: 'faceValue'}},
     accountDistractors: {
@@ -142,7 +142,7 @@ export default [
         '売上代金は手形で受取済みで、今回決済するのは仕入代金の買掛金です。',
       未払金: {confusedWith: '買掛金'},
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '裏書譲渡をすると手形代金¥{faceValue}を受け取る権利が仕入先に移るので、受取手形（資産の減少）を貸方に記入します。',
       '同じ額だけ掛け代金を支払う義務がなくなるので、借方は買掛金（負債の減少）です。',
@@ -158,7 +158,7 @@ export default [
       claimCosts: createRange(3_000, 15_000, 1_000),
     },
     deriveValues: ({faceValue, claimCosts}) => {
-      const {shiftedAmount: shiftedCosts} = deriveDigitSlips(claimCosts);
+      const {shiftedAmount: shiftedCosts} = deriveDigitErrors(claimCosts);
       return {
         claim: faceValue + claimCosts,
         faceValueLessCosts: faceValue - claimCosts,
@@ -211,7 +211,7 @@ export default [
     },
     deriveValues: ({balance, payable}) => ({
       remainder: balance - payable,
-      shiftedAmount: deriveDigitSlips(payable).shiftedAmount,
+      shiftedAmount: deriveDigitErrors(payable).shiftedAmount,
     }),
     text: '先月仕入れた商品の掛け代金¥{payable}を支払うため、売上代金の電子記録債権¥{balance}から同額を分割し、譲渡記録を行った。',
     entry: {debit: {買掛金: 'payable'}, credit: {電子記録債権: 'payable'}},
@@ -230,7 +230,7 @@ export default [
       balance:
         '保有する債権の全額ですが、減らすのは分割して譲渡した分だけです。',
       remainder: '譲渡せずに当社に残る債権の金額です。',
-      shiftedAmount: DIGIT_SLIP_NOTES.shiftedAmount,
+      shiftedAmount: DIGIT_ERROR_NOTES.shiftedAmount,
     },
     explanation: [
       '電子記録債権は、必要な額だけ分割して譲渡できます。',
@@ -250,7 +250,7 @@ export default [
     deriveValues: ({balance, receivable, discountPercent}) => {
       const loss = (receivable * discountPercent) / 100;
       const lossOnBalance = (balance * discountPercent) / 100;
-      const {shiftedAmount: shiftedLoss} = deriveDigitSlips(loss);
+      const {shiftedAmount: shiftedLoss} = deriveDigitErrors(loss);
       return {
         loss,
         proceeds: receivable - loss,

@@ -1,4 +1,4 @@
-import {deriveDigitSlips, DIGIT_SLIP_NOTES} from '../digitSlips';
+import {deriveDigitErrors, DIGIT_ERROR_NOTES} from '../digitErrors';
 import {createRange, defineQuestion} from '../template';
 
 export default [
@@ -7,7 +7,7 @@ export default [
     version: 1,
     parameters: {amount: createRange(20_000, 160_000, 5_000)},
     firstVariant: {amount: 60_000},
-    deriveValues: ({amount}) => deriveDigitSlips(amount),
+    deriveValues: ({amount}) => deriveDigitErrors(amount),
     text: '来週出張する従業員に、交通費と宿泊費の概算額¥{amount}を現金で渡した。過不足は帰社後に精算する。',
     entry: {debit: {仮払金: 'amount'}, credit: {現金: 'amount'}},
     accountDistractors: {
@@ -17,7 +17,7 @@ export default [
       従業員立替金:
         '出張の旅費は会社が負担するもので、従業員の負担分を立て替えたわけではありません。',
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '概算で渡した¥{amount}は、実際に使う金額がまだ確定していないので、精算するまで費用にしません。',
       '仮払金（資産の増加）を借方に、渡した現金（資産の減少）を貸方に記入します。',
@@ -83,7 +83,7 @@ export default [
     id: 'suspense-accounts-unidentified-receipt',
     version: 1,
     parameters: {amount: createRange(42_000, 398_000, 2_000)},
-    deriveValues: ({amount}) => deriveDigitSlips(amount),
+    deriveValues: ({amount}) => deriveDigitErrors(amount),
     text: '普通預金口座に¥{amount}の振込みがあった。何の入金かわからないため、いったん記帳したうえで営業担当者に確認することにした。',
     entry: {debit: {普通預金: 'amount'}, credit: {仮受金: 'amount'}},
     accountDistractors: {
@@ -93,7 +93,7 @@ export default [
       売掛金:
         '掛け代金の回収かどうかはまだわからないので、売掛金は減らしません。',
     },
-    amountDistractors: DIGIT_SLIP_NOTES,
+    amountDistractors: DIGIT_ERROR_NOTES,
     explanation: [
       '内容がわからなくても口座の残高は¥{amount}増えているので、普通預金（資産の増加）を借方に記入します。',
       '貸方は、内容が判明して正しい勘定に振り替えるまで、仮受金（負債の増加）としておきます。',

@@ -49,7 +49,7 @@ const checkDistinctAmounts: DrawRule = (question, values) => {
   );
 };
 
-/** One zero fewer is allowed, which also admits a digit slip. */
+/** One zero fewer is allowed, which also admits a dropped-zero distractor. */
 const checkRoundness: DrawRule = ({patterns}, values) => {
   const answerZeroCount = Math.min(
     ...patterns.lineColumns.map(name => countTrailingZeros(values[name])),

@@ -1,7 +1,7 @@
 import {withTimeout} from '../utils/withTimeout';
 import {adStateStored, bannerStatusChanged} from './adsSlice';
 import type {AppThunk} from './createAppStore';
-import {runWrite} from './runWrite';
+import {awaitWrite} from './awaitWrite';
 import {selectAreAdsRemoved} from './selectors';
 
 const AD_LOAD_TIMEOUT_MS = 10_000;
@@ -19,7 +19,7 @@ function requestConsent(): AppThunk<Promise<void>> {
     const trackingStatus = await adBanner.requestConsent();
     if (trackingStatus !== 'notAsked') {
       await dispatch(
-        runWrite(adStateRepository.saveTrackingStatus(trackingStatus), () =>
+        awaitWrite(adStateRepository.saveTrackingStatus(trackingStatus), () =>
           dispatch(adStateStored({trackingStatus})),
         ),
       );

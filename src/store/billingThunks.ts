@@ -9,7 +9,7 @@ import {
 } from './adsSlice';
 import {noticeShown} from './appSlice';
 import type {AppThunk} from './createAppStore';
-import {runWrite} from './runWrite';
+import {awaitWrite} from './awaitWrite';
 
 const STORE_TIMEOUT_MS = 10_000;
 
@@ -27,7 +27,7 @@ function grantEntitlement(): AppThunk<Promise<boolean>> {
       dispatch(noticeShown({messageKey: 'adsRemoved', isError: false}));
     };
     const write = adStateRepository.saveEntitlement(entitlement);
-    return dispatch(runWrite(write, handleWritten, 'purchaseNotSaved'));
+    return dispatch(awaitWrite(write, handleWritten, 'purchaseNotSaved'));
   };
 }
 

@@ -4,7 +4,7 @@ import type {Settings} from '../domain/settings';
 import {dateChanged, noticeShown} from './appSlice';
 import type {AppThunk} from './createAppStore';
 import {settingsSaved, snapshotLoaded} from './learnerSlice';
-import {runWrite} from './runWrite';
+import {awaitWrite} from './awaitWrite';
 import {selectToday} from './selectors';
 
 export function refreshDate(): AppThunk {
@@ -21,7 +21,7 @@ export function updateSettings(
 ): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, {learnerRepository}) =>
     dispatch(
-      runWrite(learnerRepository.updateSettings(changes), settings =>
+      awaitWrite(learnerRepository.updateSettings(changes), settings =>
         dispatch(settingsSaved(settings)),
       ),
     );
@@ -30,7 +30,7 @@ export function updateSettings(
 export function resetHistory(): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, {learnerRepository}) =>
     dispatch(
-      runWrite(learnerRepository.resetData(), snapshot => {
+      awaitWrite(learnerRepository.resetData(), snapshot => {
         dispatch(snapshotLoaded(snapshot));
         dispatch(noticeShown({messageKey: 'historyReset', isError: false}));
       }),

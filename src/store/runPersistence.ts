@@ -2,7 +2,7 @@ import type {SessionRun} from '../domain/session';
 import {addElapsedTime, updateOpenItem} from '../domain/sessionEngine';
 import type {AppThunk} from './createAppStore';
 import {runSaved} from './learnerSlice';
-import {runWrite} from './runWrite';
+import {awaitWrite} from './awaitWrite';
 import {selectDeadline} from './selectors';
 import {saveFailed, saveStarted} from './sessionSlice';
 
@@ -31,7 +31,7 @@ export function commitRun(run: SessionRun): AppThunk<Promise<boolean>> {
     }
     dispatch(saveStarted());
     const isSaved = await dispatch(
-      runWrite(learnerRepository.saveRun(run), summary =>
+      awaitWrite(learnerRepository.saveRun(run), summary =>
         dispatch(runSaved({...summary, run})),
       ),
     );
@@ -48,7 +48,7 @@ export function saveDrafts(): AppThunk {
     const run = dispatch(captureRun());
     // Queued behind a commit, this older run would overwrite it.
     if (run && !getState().session.isSaving) {
-      dispatch(runWrite(learnerRepository.saveRun(run)));
+      dispatch(awaitWrite(learnerRepository.saveRun(run)));
     }
   };
 }

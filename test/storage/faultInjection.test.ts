@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {MODES} from '../../src/domain/session';
 import {serializeBackup} from '../../src/services/backup/serializeBackup';
 import {createMemoryStorage, FAULT_KINDS} from '../fakes/memoryStorage';
-import {createAppDriver} from './appDriver';
+import {createStoreDriver} from './storeDriver';
 import {buildShortRecords, createSample, EXPORT_DATE} from './testHistory';
 
 const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 150);
@@ -66,7 +66,7 @@ it(
       fc.noShrink(fc.nat()),
       async (steps, seed) => {
         const storage = createMemoryStorage();
-        const driver = createAppDriver(storage, seed);
+        const driver = createStoreDriver(storage, seed);
         const backups = [...FOREIGN_BACKUPS];
         await driver.restartApp();
         for (const step of steps) {

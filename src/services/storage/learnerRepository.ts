@@ -6,7 +6,7 @@ import {readPagedSessions, readRecord} from './historyReads';
 import {scanHistory} from './historyScan';
 import {EMPTY_HISTORY, type LoadedHistory} from './historyState';
 import {ACTIVE_SESSION_KEY, SETTINGS_KEY, STATS_KEY} from './learnerKeys';
-import {prepareRunWrite} from './runWrite';
+import {prepareSessionWrite} from './sessionWrite';
 import {copyDamagedEntries, createValueParser} from './storedValue';
 import {createTaskQueue} from './taskQueue';
 import type {LearnerRepository, LearnerSnapshot} from './types';
@@ -72,7 +72,7 @@ export function createLearnerRepository(
 
     saveRun: run =>
       enqueueAfterLoad(async () => {
-        const write = prepareRunWrite(history, run);
+        const write = prepareSessionWrite(history, run);
         await database.setMany(write.entries);
         history = write.history;
         return {stats: history.stats, recentSessions: history.recentSessions};

@@ -49,7 +49,7 @@ import {
 const DAY_MS = 86_400_000;
 
 /** Runs a learner's actions through the store, and tracks their expected effect in a model. */
-export function createAppDriver(storage: MemoryStorage, seed: number) {
+export function createStoreDriver(storage: MemoryStorage, seed: number) {
   const random = createSeededRandom(seed);
   const generatedIds: string[] = [];
   const timeAttackIds = new Set<string | null>();

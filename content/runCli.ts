@@ -1,5 +1,5 @@
 /** Sets `exitCode` and never calls `process.exit`, which would truncate piped output. */
-export async function runCommand(
+export async function runCli(
   command: () => void | Promise<void>,
 ): Promise<void> {
   process.stdout.on('error', (error: NodeJS.ErrnoException) => {

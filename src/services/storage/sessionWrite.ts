@@ -55,7 +55,7 @@ function addRecord(
 }
 
 /** Throws when `run` is stale, since storing it would drop or repeat attempts. */
-export function prepareRunWrite(
+export function prepareSessionWrite(
   history: HistoryState,
   run: SessionRun,
 ): PendingWrite {

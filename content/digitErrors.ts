@@ -1,5 +1,5 @@
 /** The `amountDistractors` of a question in which nothing is calculated. */
-export const DIGIT_SLIP_NOTES = {
+export const DIGIT_ERROR_NOTES = {
   shiftedAmount: '問題文の金額と桁が1つずれています。',
   misreadAmount: '問題文の金額と桁数は同じですが、先頭の数字が違います。',
 };
@@ -9,9 +9,9 @@ export const DIGIT_SLIP_NOTES = {
  * off by one. The directions depend on `amount`, so that the right card is not
  * always in the middle.
  */
-export function deriveDigitSlips(
+export function deriveDigitErrors(
   amount: number,
-): Record<keyof typeof DIGIT_SLIP_NOTES, number> {
+): Record<keyof typeof DIGIT_ERROR_NOTES, number> {
   const digits = [...String(amount)].map(Number);
   const leadingUnit = 10 ** (digits.length - 1);
   const smallerCardCount = digits.reduce((sum, digit) => sum + digit) % 3;

@@ -5,7 +5,7 @@ import type {AppThunk} from './createAppStore';
  * Awaits `write`, and passes its result to `onWritten` only if it succeeded, so
  * a failed write leaves the store as it was. Resolves with whether it succeeded.
  */
-export function runWrite<Result>(
+export function awaitWrite<Result>(
   write: Promise<Result>,
   onWritten?: (result: Result) => void,
   failureKey: Notice['messageKey'] = 'saveFailed',
