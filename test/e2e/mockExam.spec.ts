@@ -34,7 +34,6 @@ test('a mock that runs out of time is graded as it stands', async ({
   app,
   page,
 }) => {
-  await page.clock.install();
   await app.launchApp();
   await app.tapElements(
     'level-both',
@@ -59,7 +58,6 @@ test('the clock pauses in the background, and drafts and flags survive a kill', 
   app,
   page,
 }) => {
-  await page.clock.install();
   await app.launchApp();
   await app.startSession('mockExam');
   await enterCorrectEntry(app);

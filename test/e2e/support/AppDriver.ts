@@ -4,6 +4,7 @@ import {SIDES, swapSide, type JournalLine} from '../../../src/domain/journal';
 import type {Mode} from '../../../src/domain/session';
 import {findVariantByText} from '../../bundledQuestions';
 
+export const START_TIME = '2027-01-07T08:00:00+09:00';
 /** Longer than the double-tap interval, and too short to change the countdown. */
 const READING_TIME_MS = 400;
 
@@ -36,7 +37,7 @@ export class AppDriver {
 
   /** Time then advances only through `page.clock`. */
   async launchWithPausedClock(options: PreviewOptions = {}) {
-    await this.page.clock.install({time: '2027-01-07T08:00:00+09:00'});
+    await this.page.clock.install({time: START_TIME});
     await this.launchApp(options);
     await this.page.clock.pauseAt('2027-01-07T09:00:00+09:00');
     this.isClockPaused = true;

@@ -1,5 +1,5 @@
 import {expect, test as baseTest} from '@playwright/test';
-import {AppDriver} from './AppDriver';
+import {AppDriver, START_TIME} from './AppDriver';
 
 export {expect};
 
@@ -13,6 +13,8 @@ export const test = baseTest.extend<{app: AppDriver}>({
         problems.push(message.text());
       }
     });
+    // The real date would change the edition, and midnight would reset today's counts.
+    await page.clock.install({time: START_TIME});
     await runTest(new AppDriver(page));
     expect(problems).toEqual([]);
   },
