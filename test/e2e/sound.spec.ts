@@ -29,7 +29,7 @@ test.beforeEach(({page}) =>
 );
 
 /** Returns the peak frequency of each tone output since the last call, once none is silent. */
-async function readFrequencies(page: Page) {
+async function readFrequencies(page: Page, minToneCount = 1) {
   let frequencies: number[] = [];
   await expect(async () => {
     frequencies = await page.evaluate(() =>
@@ -41,7 +41,7 @@ async function readFrequencies(page: Page) {
         return peak > -90 ? decibels.indexOf(peak) * binHertz : 0;
       }),
     );
-    expect(frequencies).not.toEqual([]);
+    expect(frequencies.length).toBeGreaterThanOrEqual(minToneCount);
     expect(Math.min(...frequencies)).toBeGreaterThan(250);
   }).toPass({timeout: 15_000});
   await page.evaluate(() => (window.toneAnalysers.length = 0));
@@ -66,14 +66,14 @@ test('outputs a distinct sound for place, correct, incorrect and timeout', async
 }) => {
   async function readResultFrequencies(isCorrect: boolean) {
     const {correctLines} = await app.answerQuestion(isCorrect);
-    const frequencies = await readFrequencies(page);
     const cardCount = 2 * correctLines.length;
+    // The result's sound starts a frame after the result is visible.
+    const frequencies = await readFrequencies(page, cardCount + 1);
     expect(frequencies.slice(0, cardCount)).toEqual(
       Array(cardCount).fill(matchFrequency(784)),
     );
     return frequencies.slice(cardCount);
   }
-  await page.clock.install();
   await app.launchApp();
   await app.startSession('timeAttack');
 
@@ -94,7 +94,6 @@ test('outputs nothing until the toggle is switched back on', async ({
   app,
   page,
 }) => {
-  await page.clock.install();
   await app.launchApp();
   await app.tapElements('tab-settings', 'sound-toggle');
   await expect(page.getByRole('switch', {name: 'Sound'})).not.toBeChecked();

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {MODES} from '../../src/domain/session';
 import {serializeBackup} from '../../src/services/backup/serializeBackup';
+import {runAfterPaint} from '../../src/utils/runAfterPaint';
 import {createMemoryStorage, FAULT_KINDS} from '../fakes/memoryStorage';
 import {createStoreDriver} from './storeDriver';
 import {buildShortRecords, createSample, EXPORT_DATE} from './testHistory';
@@ -53,6 +54,9 @@ const stepArbitrary = fc.oneof(
   createStepArbitrary('reset', 1, {}),
   createStepArbitrary('purchase', 2, {}),
 );
+
+// Sounds are deferred by timers, which must fire before the environment is torn down.
+afterAll(() => new Promise<void>(runAfterPaint));
 
 it(
   `keeps every acknowledged change through ${SEQUENCE_COUNT} sequences of faults and restarts`,
