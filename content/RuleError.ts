@@ -1,13 +1,8 @@
 export class RuleError extends Error {
-  /** A question id; a topic id or an edition for some bank-wide rules. */
-  readonly itemId: string;
-  readonly rule: string;
-
+  /** `itemId` is a question id, or a topic id or an edition for a bank-wide rule. */
   constructor(itemId: string, rule: string, reason: string) {
     super(`${itemId} [${rule}] ${reason}`);
     this.name = 'RuleError';
-    this.itemId = itemId;
-    this.rule = rule;
   }
 }
 

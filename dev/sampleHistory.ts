@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {v4 as generateUuid} from 'uuid';
 import {EMPTY_BOARD, type Board} from '../src/domain/board';
 import type {LevelFilter, Question} from '../src/domain/content';
@@ -21,7 +22,6 @@ import {DEFAULT_SETTINGS} from '../src/domain/settings';
 import {appendRecords, EMPTY_STATS} from '../src/domain/stats';
 import type {QuestionBank} from '../src/services/types';
 
-const DAY_MS = 86_400_000;
 const MAX_ANSWER_MS = 50_000;
 const MAX_TIME_ATTACK_ANSWER_MS = 21_000;
 const REST_DAY_RATE = 0.2;
@@ -193,7 +193,7 @@ export function createSampleRecords(options: SampleOptions): SessionRecord[] {
   for (const [dayIndex, cumulativeCount] of cumulativeCounts.entries()) {
     timeMs =
       endDate.getTime() -
-      (cumulativeCounts.length - 1 - dayIndex) * DAY_MS -
+      (cumulativeCounts.length - 1 - dayIndex) * millisecondsInDay -
       (cumulativeCount - stats.totals.attempts) * MAX_ANSWER_MS;
     while (stats.totals.attempts < cumulativeCount) {
       const record = playSession();

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {MODE_RULES} from './modes';
 import {toRemainingSeconds} from './scoring';
 import {
@@ -11,7 +12,6 @@ import {
 export const MAX_ATTEMPTS_PER_SESSION = 100;
 export const MAX_TOPIC_FILTER_LENGTH = 100;
 
-const DAY_MS = 86_400_000;
 /** A review can be due 100 years later, and its year must have four digits. */
 const MAX_LOCAL_DATE = '8999-12-31';
 
@@ -75,7 +75,8 @@ const validateAttempts: RecordRule = ({session, attempts}) =>
           attempt.isCorrect === (attempt.mistakeCategory === 'none'),
         confusions: attempt.confusions.length <= attempt.userLines.length,
         localDate:
-          Math.abs(offsetMs) <= DAY_MS && attempt.localDate <= MAX_LOCAL_DATE,
+          Math.abs(offsetMs) <= millisecondsInDay &&
+          attempt.localDate <= MAX_LOCAL_DATE,
         pointsEarned: listPossiblePoints(session, combo).includes(
           attempt.pointsEarned,
         ),

@@ -20,7 +20,7 @@ export type CalculatorError =
   | 'tooManyDigits'
   | 'expressionTooLong';
 
-export type Evaluation = {amount: number} | {error: CalculatorError};
+type Evaluation = {amount: number} | {error: CalculatorError};
 
 /** Replaces the operand being typed, or adds one after an operator. */
 export function setLastOperand(

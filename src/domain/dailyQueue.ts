@@ -6,7 +6,7 @@ import {shuffleItems} from './random';
 import type {QuestionSelector, SelectionContext} from './selection';
 import type {ReviewCard} from './statsSchema';
 
-export interface DailyQueue {
+interface DailyQueue {
   /** Longest overdue first. */
   readonly dueQuestions: Question[];
   /** What is left of today's quota, in syllabus order. */

@@ -15,7 +15,7 @@ export interface MarkedLine extends JournalLine {
   readonly isAmountMarked: boolean;
 }
 
-export interface EntryComparison {
+interface EntryComparison {
   readonly differences: Difference[];
   /** The learner's lines as they were entered, unmerged. */
   readonly submittedLines: MarkedLine[];

@@ -15,9 +15,9 @@ export const MISTAKE_CATEGORIES = [
   'wrongAmount',
   'incomplete',
 ] as const;
-export type MistakeCategory = (typeof MISTAKE_CATEGORIES)[number];
+type MistakeCategory = (typeof MISTAKE_CATEGORIES)[number];
 
-export interface Grade {
+interface Grade {
   readonly isCorrect: boolean;
   readonly mistakeCategory: MistakeCategory;
 }

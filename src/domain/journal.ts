@@ -33,7 +33,7 @@ export const JournalEntrySchema = v.pipe(
   v.maxLength(SIDES.length * MAX_LINES_PER_SIDE),
 );
 
-export interface EntryTotals {
+interface EntryTotals {
   readonly debit: number;
   readonly credit: number;
   /** The absolute difference between the two totals. */

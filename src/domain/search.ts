@@ -3,7 +3,7 @@ import type {Account, Question, Topic} from './content';
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 /** Returns the items that contain every word of `query`, in their original order. */
-export type SearchFunction<Item> = (query: string) => readonly Item[];
+type SearchFunction<Item> = (query: string) => readonly Item[];
 
 /** Folds width, case and kana type, and removes thousands separators. */
 function normalizeText(text: string): string {

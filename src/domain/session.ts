@@ -125,6 +125,10 @@ export function countCombo(attempts: readonly Attempt[]): number {
   return attempts.reduce(advanceCombo, 0);
 }
 
+export function countAttempts(records: readonly SessionRecord[]): number {
+  return records.reduce((count, {attempts}) => count + attempts.length, 0);
+}
+
 export function summarizeAttempts(attempts: readonly Attempt[]): SessionTotals {
   const totals = {score: 0, maxCombo: 0, correctCount: 0};
   let combo = 0;

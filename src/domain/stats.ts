@@ -138,7 +138,8 @@ function applyRecord(
   {session, attempts}: SessionRecord,
   appliedAttemptCount: number,
 ): void {
-  if (appliedAttemptCount === 0 && attempts.length > 0) {
+  // `totalCount` also covers a session whose attempts were lost to damage.
+  if (appliedAttemptCount === 0 && session.totalCount > 0) {
     draft.sessionCount += 1;
   }
   for (const attempt of attempts.slice(appliedAttemptCount)) {

@@ -34,7 +34,6 @@ const SessionScoreSchema = v.object({
   achievedAt: TimestampSchema,
   sessionId: UuidSchema,
 });
-export type SessionScore = v.InferOutput<typeof SessionScoreSchema>;
 
 /** One question's memory state in the daily review. */
 const ReviewCardSchema = v.object({

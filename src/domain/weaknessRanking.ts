@@ -16,7 +16,7 @@ export interface RankedTopic extends TopicStat {
   readonly topic: Topic;
 }
 
-export interface RankedPair extends ConfusedPair {
+interface RankedPair extends ConfusedPair {
   /** The questions that test the pair. Never empty. */
   readonly questions: readonly Question[];
 }

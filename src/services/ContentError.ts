@@ -1,4 +1,4 @@
-export interface ContentLocation {
+interface ContentLocation {
   /** The asset's file name, such as `questions.json`. */
   readonly assetName: string;
   /** A question id, topic id or account name; `(root)` for the asset as a whole. */

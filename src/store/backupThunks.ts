@@ -1,5 +1,5 @@
 import {toLocalDate} from '../domain/localDate';
-import type {SessionRecord} from '../domain/session';
+import {countAttempts, type SessionRecord} from '../domain/session';
 import type {Stats} from '../domain/statsSchema';
 import {
   BackupError,
@@ -78,10 +78,7 @@ export function exportBackup(
     const fileName = `shiwakefuda-${toLocalDate(now)}.json`;
     const counts = {
       sessionCount: records.length,
-      attemptCount: records.reduce(
-        (sum, {attempts}) => sum + attempts.length,
-        0,
-      ),
+      attemptCount: countAttempts(records),
     };
     try {
       const text = serializeBackup(records, now);

@@ -5,9 +5,9 @@ import {BackupError} from '../../src/services/backup/backupError';
 import {MAX_BACKUP_BYTE_COUNT} from '../../src/services/backup/backupFormat';
 import * as serialization from '../../src/services/backup/serializeBackup';
 import * as historyImport from '../../src/services/storage/historyImport';
-import type {PickedFile} from '../../src/services/types';
 import {
   buildShortRecords,
+  createPickedFile,
   EXPORT_DATE,
   openWithRecords,
   readBackupContent,
@@ -21,19 +21,16 @@ const BACKUP_TEXT = serialization.serializeBackup(RECORDS, EXPORT_DATE);
 
 beforeEach(() => jest.useFakeTimers({now: new Date(2027, 0, 7, 0, 30)}));
 
-function createFile(content: string | Buffer): PickedFile {
-  const bytes = Buffer.from(content);
-  return {byteCount: bytes.length, readText: async () => bytes.toString()};
-}
-
 function createEditedFile(path: string, value: unknown) {
-  return createFile(replaceJsonValue(BACKUP_TEXT, path, value));
+  return createPickedFile(replaceJsonValue(BACKUP_TEXT, path, value));
 }
 
 async function openSettings(records: SessionRecord[] = RECORDS.slice(0, 1)) {
   const {storage} = await openWithRecords(records);
   const services = await renderApp({storage});
-  services.backupFiles.pickFile.mockResolvedValue(createFile(BACKUP_TEXT));
+  services.backupFiles.pickFile.mockResolvedValue(
+    createPickedFile(BACKUP_TEXT),
+  );
   services.backupFiles.saveFile.mockResolvedValue('saved');
   await pressElements('tab-settings');
   const initialValues = storage.dumpValues();
@@ -177,7 +174,7 @@ describe('import', () => {
   it.each([
     [
       'tooLarge',
-      {...createFile(BACKUP_TEXT), byteCount: MAX_BACKUP_BYTE_COUNT + 1},
+      {...createPickedFile(BACKUP_TEXT), byteCount: MAX_BACKUP_BYTE_COUNT + 1},
       /larger than the 200 MB limit/,
     ],
     [
@@ -185,14 +182,18 @@ describe('import', () => {
       {byteCount: 1, readText: () => Promise.reject(new Error('EIO'))},
       /could not be opened/,
     ],
-    ['empty', createFile(''), /is empty/],
+    ['empty', createPickedFile(''), /is empty/],
     [
       'wrongEncoding',
-      createFile(Buffer.from(BACKUP_TEXT, 'utf16le')),
+      createPickedFile(Buffer.from(BACKUP_TEXT, 'utf16le')),
       /text encoding/,
     ],
-    ['invalidJson', createFile(BACKUP_TEXT.slice(0, -40)), /cut short/],
-    ['otherFormat', createFile('{"books":[]}'), /not a Shiwakefuda backup/],
+    ['invalidJson', createPickedFile(BACKUP_TEXT.slice(0, -40)), /cut short/],
+    [
+      'otherFormat',
+      createPickedFile('{"books":[]}'),
+      /not a Shiwakefuda backup/,
+    ],
     ['newerVersion', createEditedFile('formatVersion', 2), /newer version/],
     [
       'impossibleValue',

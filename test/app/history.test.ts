@@ -5,7 +5,11 @@ import {getAttemptsKey} from '../../src/services/storage/learnerKeys';
 import {listIds} from '../builders/questions';
 import {buildRecord} from '../builders/sessions';
 import {bundledBank} from '../bundledQuestions';
-import {buildShortRecords, openWithRecords} from '../storage/testHistory';
+import {
+  buildShortRecords,
+  createPickedFile,
+  openWithRecords,
+} from '../storage/testHistory';
 import {
   advanceTime,
   answerQuestion,
@@ -110,10 +114,7 @@ describe('session list', () => {
     ]);
     await scrollToEnd();
     const text = serializeBackup(records.slice(5, 10), new Date());
-    backupFiles.pickFile.mockResolvedValue({
-      byteCount: Buffer.byteLength(text),
-      readText: async () => text,
-    });
+    backupFiles.pickFile.mockResolvedValue(createPickedFile(text));
     await pressElements('tab-settings', 'import-backup');
     // Jest's Modal mock does not emit `onShow`.
     fireEvent(screen.getByTestId('backup-step'), 'show');

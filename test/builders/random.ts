@@ -1,10 +1,8 @@
-import {uniformFloat64} from 'pure-rand/distribution/uniformFloat64';
-import {mersenne} from 'pure-rand/generator/mersenne';
+import {createSeededRandom} from '../../content/seededRandom';
 import type {RandomSource} from '../../src/domain/random';
 
 export function buildRandomSource(seed = 1): RandomSource {
-  const generator = mersenne(seed);
-  return () => uniformFloat64(generator);
+  return createSeededRandom(seed);
 }
 
 /** The seeds 1 to `count`. */

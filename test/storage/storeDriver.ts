@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {createSeededRandom} from '../../content/seededRandom';
 import {swapSide} from '../../src/domain/journal';
 import type {Mode} from '../../src/domain/session';
@@ -46,8 +47,6 @@ import {
   readConsistentHistory,
 } from './testHistory';
 
-const DAY_MS = 86_400_000;
-
 /** Runs a learner's actions through the store, and tracks their expected effect in a model. */
 export function createStoreDriver(storage: MemoryStorage, seed: number) {
   const random = createSeededRandom(seed);
@@ -82,7 +81,7 @@ export function createStoreDriver(storage: MemoryStorage, seed: number) {
     generatedIds.length = 0;
     monotonicMs += random() * 22_000;
     // One step in five moves the device's clock backwards.
-    timeMs += Math.round((random() - 0.2) * DAY_MS);
+    timeMs += Math.round((random() - 0.2) * millisecondsInDay);
     if (await action()) {
       model = applyAction();
     } else if (storage.isKilled()) {

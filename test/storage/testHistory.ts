@@ -75,16 +75,16 @@ export function replaceJsonValue(text: string, path: string, value: unknown) {
 }
 
 /** Decodes `content` as the file adapters do: invalid UTF-8 becomes U+FFFD. */
+export function createPickedFile(content: string | Buffer) {
+  const bytes = Buffer.from(content);
+  return {byteCount: bytes.length, readText: async () => bytes.toString()};
+}
+
 export function readBackupContent(
   content: string | Buffer,
   onProgress = ignoreProgress,
 ) {
-  const bytes = Buffer.from(content);
-  const file = {
-    byteCount: bytes.length,
-    readText: async () => bytes.toString(),
-  };
-  return readBackup(file, onProgress);
+  return readBackup(createPickedFile(content), onProgress);
 }
 
 export async function exportBackup(repository: LearnerRepository) {

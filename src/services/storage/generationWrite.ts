@@ -34,16 +34,7 @@ export async function rebuildStats(
   await processInBatches(
     records,
     batch => {
-      let startIndex = 0;
-      for (const [index, record] of batch.entries()) {
-        // `appendRecords` counts no session without attempts, but this one stays listed.
-        if (hasLostAttempts(record)) {
-          stats = appendRecords(stats, batch.slice(startIndex, index + 1));
-          stats = {...stats, sessionCount: stats.sessionCount + 1};
-          startIndex = index + 1;
-        }
-      }
-      stats = appendRecords(stats, batch.slice(startIndex));
+      stats = appendRecords(stats, batch);
     },
     onProgress,
   );

@@ -4,7 +4,7 @@ import {
   listImpossibleValues,
 } from '../../domain/backupRecordRules';
 import {mergeRecords} from '../../domain/mergeRecords';
-import type {SessionRecord} from '../../domain/session';
+import {countAttempts, type SessionRecord} from '../../domain/session';
 import {BackupError} from '../backup/backupError';
 import type {KeyValueDatabase} from '../types';
 import {scaleProgress} from './batches';
@@ -68,10 +68,6 @@ export async function importHistory(
       session.id === history.activeRun?.session.id &&
       session.state !== 'active',
   );
-  const readableAttemptCount = scan.records.reduce(
-    (count, {attempts}) => count + attempts.length,
-    0,
-  );
   return {
     history: await writeGeneration(
       database,
@@ -80,7 +76,7 @@ export async function importHistory(
       scaleProgress(onProgress, 0.6, 1),
     ),
     hasDataLoss:
-      readableAttemptCount < history.stats.totals.attempts &&
+      countAttempts(scan.records) < history.stats.totals.attempts &&
       records.some(hasLostAttempts),
   };
 }

@@ -5,7 +5,7 @@ interface Fiber {
   readonly memoizedProps: unknown;
 }
 
-export interface RenderProbe {
+interface RenderProbe {
   commitCount: number;
   /** The test ids of the elements that React has rendered since the previous call. */
   takeRenderedTestIds(): string[];
