@@ -3,13 +3,13 @@ import path from 'node:path';
 import subsetFont from 'subset-font';
 import {createRange} from './template';
 
-const SOURCE_DIRECTORIES = ['i18n', 'utils', 'screens'];
+const SOURCE_DIRECTORIES = ['i18n', 'utils', 'components', 'screens'];
 const FIXED_CHARACTERS =
   String.fromCodePoint(
     ...createRange(0x20, 0x7e), // ASCII
     ...createRange(0x3041, 0x30ff), // Hiragana and katakana
   ) + '¥￥$¢£€₩₫₱₹฿円元\u00a0年月日火水木金土曜×÷−→—・…';
-/** Name table records 0 to 17: copyright, licence, and the family and style names that iOS matches. */
+/** Name table records 0 to 17: copyright, license, and the family and style names that iOS matches. */
 const NAME_IDS = createRange(0, 17);
 
 function readPackageFile(filePath: string): Buffer {
@@ -27,7 +27,7 @@ function readInterfaceSources(): string[] {
   });
 }
 
-/** Returns the font subsets and their licence, by file name. */
+/** Returns the font subsets and their license, by file name. */
 export async function createFonts(
   contentTexts: readonly string[],
 ): Promise<Record<string, Buffer>> {

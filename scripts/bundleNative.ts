@@ -47,8 +47,13 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   if (relativePath === undefined) {
     throw new Error(`hermes-compiler has no binary for ${process.platform}`);
   }
+  // hermes-compiler is a dependency of react-native, not of the app.
   const compilerPath = join(
-    dirname(require.resolve('hermes-compiler')),
+    dirname(
+      require.resolve('hermes-compiler', {
+        paths: [dirname(require.resolve('react-native'))],
+      }),
+    ),
     relativePath,
   );
   const args = ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath];
