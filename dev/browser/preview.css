@@ -32,6 +32,22 @@ html {
   overflow: hidden;
 }
 
+/* A phone's scrollbars take no width, and the board's slots are sized on that basis. */
+div {
+  scrollbar-width: none;
+}
+
+/* Inset, because scroll views and rounded cards would clip an outer ring. */
+:focus-visible:not(input) {
+  outline: 2px solid light-dark(#121212, #ffffff);
+  outline-offset: -2px;
+}
+
+/* A screen takes the focus when it opens, but is not a control. */
+div[tabindex='-1']:focus-visible {
+  outline: none;
+}
+
 #panel {
   display: none;
 }
@@ -71,8 +87,11 @@ html {
     gap: 2px;
   }
 
-  #panel :is(select, button) {
+  #panel :is(select, input, button) {
     padding: 8px;
+    border: 1px solid light-dark(#8f8f8f, #757575);
+    border-radius: 8px;
+    background: light-dark(#ffffff, #1e1e1e);
     font: inherit;
   }
 }

@@ -26,8 +26,11 @@ interface AppDialogProps extends PropsWithChildren {
 
 export const DIALOG_PADDING = 18;
 
-/** The backdrop ignores presses, so the second tap of a double tap cannot dismiss a dialog. */
-const BACKDROP_PROPS = {disabled: true, accessible: false};
+/**
+ * The backdrop ignores presses, so the second tap of a double tap cannot dismiss
+ * a dialog. In a browser, `inert` also keeps the keyboard focus off it.
+ */
+const BACKDROP_PROPS = {disabled: true, accessible: false, inert: true};
 
 /** An iOS modal defaults to portrait, also on a tablet. Info.plist keeps phones in portrait. */
 const SUPPORTED_ORIENTATIONS: ModalProps['supportedOrientations'] = [

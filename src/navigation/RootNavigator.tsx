@@ -17,6 +17,7 @@ import {SessionDetailScreen} from '../screens/sessionDetail/SessionDetailScreen'
 import {SummaryScreen} from '../screens/summary/SummaryScreen';
 import {useAppSelector} from '../store/hooks';
 import {THEMES} from '../theme/themes';
+import {renderFocusTarget} from './FocusTarget';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{enabled: false}}>
       <Stack.Navigator
         layout={renderStackLayout}
+        screenLayout={renderFocusTarget}
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ModeSetup" component={ModeSetupScreen} />
