@@ -11,7 +11,7 @@ interface AppButtonProps {
   readonly variant?: 'solid' | 'outline' | 'destructive';
   readonly icon?: IconName;
   readonly disabled?: boolean;
-  /** The button's share of a row. */
+  /** The button's share of a row. Without it, the button fits its title. */
   readonly flex?: number;
   readonly testID?: string;
 }
@@ -34,13 +34,18 @@ export function AppButton({
       android_ripple={null}
       style={({pressed}) => pressed && PRESSED_STYLE}
       containerStyle={[styles.container, {flex}]}
-      buttonStyle={[styles.button, styles[variant]]}
+      buttonStyle={[
+        styles.button,
+        flex === undefined && styles.padded,
+        styles[variant],
+      ]}
       disabledStyle={styles.disabled}>
       {icon && <Icon name={icon} color={color} size={20} />}
       <AppText
         isBold
         isCentered
-        size={variant === 'outline' ? 'body' : 'large'}
+        size={icon && variant === 'outline' ? 'body' : 'large'}
+        maxFontSizeMultiplier={1.2}
         color={color}
         style={styles.title}>
         {title}
@@ -52,7 +57,8 @@ export function AppButton({
 const useStyles = createStylesHook(palette => ({
   // RNEUI's default would clip the keyboard focus ring.
   container: {overflow: 'visible'},
-  button: {minHeight: 48, gap: 4, paddingVertical: 2, paddingHorizontal: 8},
+  button: {minHeight: 48, gap: 4, paddingVertical: 2, paddingHorizontal: 4},
+  padded: {paddingHorizontal: 14},
   solid: {backgroundColor: palette.primaryFill},
   destructive: {backgroundColor: palette.errorFill},
   outline: {

@@ -27,7 +27,7 @@ export function EmptyState({
       <AppText role="heading" size="title" isBold isCentered>
         {title}
       </AppText>
-      <AppText color="secondary" isCentered>
+      <AppText color="secondary" isCentered style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -38,10 +38,12 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: {
     ...COLUMN_STYLE,
+    maxWidth: 420,
     flexGrow: 1,
     justifyContent: 'center',
-    padding: 28,
+    padding: 20,
     gap: 12,
   },
   icon: {alignItems: 'center'},
+  message: {marginBottom: 8},
 });

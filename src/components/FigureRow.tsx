@@ -26,7 +26,11 @@ export function FigureRow({figures}: FigureRowProps): ReactElement {
             maxFontSizeMultiplier={1.15}>
             {value}
           </AppText>
-          <AppText size="caption" color="secondary" isCentered>
+          <AppText
+            size="caption"
+            color="secondary"
+            isCentered
+            maxFontSizeMultiplier={1.15}>
             {label}
           </AppText>
         </View>

@@ -87,5 +87,5 @@ const useStyles = createStylesHook(palette => ({
   },
   content: {flex: 1, gap: 10},
   text: {flex: 1},
-  value: {maxWidth: '50%', textAlign: 'right'},
+  value: {maxWidth: '55%', textAlign: 'right'},
 }));

@@ -27,7 +27,12 @@ export function TabScreen({
       <View style={[styles.bar, {paddingTop: top}]}>
         <Row style={styles.barContent}>
           {logo}
-          <AppText role="heading" color="primary" isBold style={styles.title}>
+          <AppText
+            role="heading"
+            color="primary"
+            isBold
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}>
             {title}
           </AppText>
           {accessory}

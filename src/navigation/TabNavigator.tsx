@@ -79,6 +79,8 @@ export function TabNavigator(): ReactElement {
       }}
       screenOptions={{
         headerShown: false,
+        // A larger label would not fit `TAB_BAR_HEIGHT`.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,

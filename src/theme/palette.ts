@@ -34,12 +34,12 @@ const FILL_COLORS = {
   neutralFill: '#424242',
   onFill: '#ffffff',
   shadow: 'rgba(0, 0, 0, 0.3)',
-  backdrop: 'rgba(0, 0, 0, 0.55)',
 };
 
 export const PALETTES: Readonly<Record<ColorScheme, Palette>> = {
   light: {
     ...FILL_COLORS,
+    backdrop: 'rgba(0, 0, 0, 0.55)',
     background: '#f5f5f5',
     card: '#ffffff',
     border: '#e0e0e0',
@@ -53,6 +53,7 @@ export const PALETTES: Readonly<Record<ColorScheme, Palette>> = {
   },
   dark: {
     ...FILL_COLORS,
+    backdrop: 'rgba(0, 0, 0, 0.75)',
     background: '#121212',
     card: '#1e1e1e',
     border: '#383838',

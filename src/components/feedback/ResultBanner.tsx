@@ -30,9 +30,14 @@ export function ResultBanner({
       accessible
       role="alert"
       style={[styles.banner, {backgroundColor: tint, borderColor: accent}]}>
-      <Row>
+      <Row style={styles.heading}>
         <Icon name={icon} color={tone} size={34} />
-        <AppText testID={`result-${name}`} size="figure" color={tone} isBold>
+        <AppText
+          testID={`result-${name}`}
+          size="figure"
+          color={tone}
+          isBold
+          maxFontSizeMultiplier={1.15}>
           {result}
         </AppText>
         {!isCorrect && (
@@ -65,5 +70,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CARD_RADIUS,
   },
-  category: {flex: 1, textAlign: 'right'},
+  heading: {flexWrap: 'wrap', rowGap: 0},
+  category: {flex: 1, minWidth: 100, textAlign: 'right'},
 });

@@ -84,7 +84,7 @@ const useStyles = createStylesHook(palette => ({
   summary: {flex: 1},
   practiceButton: {
     alignItems: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 7,
     borderRadius: CONTROL_RADIUS,
     backgroundColor: palette.primary.tint,
   },

@@ -39,7 +39,11 @@ export function ExamScore({
         <ProgressBar fraction={score / maxScore} tone={tone} />
         <View style={styles.passLine} />
       </View>
-      <AppText size="caption" color="secondary" style={styles.passLabel}>
+      <AppText
+        size="caption"
+        color="secondary"
+        maxFontSizeMultiplier={1.15}
+        style={styles.passLabel}>
         {t('summary.passLine', {percent: PASS_PERCENT, points: passingScore})}
       </AppText>
     </View>

@@ -69,7 +69,7 @@ export function SessionResults({
             {canRetry && (
               <AppButton
                 testID="retry-missed"
-                flex={3}
+                flex={2}
                 title={t('summary.retryMissed')}
                 onPress={() =>
                   requestSession({

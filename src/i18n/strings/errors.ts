@@ -1,12 +1,12 @@
 export const ja = {
   storageTitle: '学習データを読み込めません',
   storageMessage:
-    '保存されている記録は変更していません。もう一度お試しください。',
+    '保存されている記録は変更していません。\nもう一度お試しください。',
   contentTitle: '問題データを読み込めません',
   contentMessage:
     'アプリに収録されたデータに誤りがあります。アプリを最新版に更新してください。学習履歴はそのまま残っています。',
   crashTitle: 'エラーが発生しました',
-  crashMessage: '解答済みの記録は保存されています。もう一度お試しください。',
+  crashMessage: '解答済みの記録は保存されています。\nもう一度お試しください。',
 };
 
 export const en: typeof ja = {

@@ -15,7 +15,7 @@ export const ja = {
   weakness: '弱点度',
   topicLabel:
     '{{name}}。解答数{{attempts}}、正答率{{accuracy}}、弱点度{{weakness}}。ドリルを始める',
-  topicsHint: '論点をタップしてドリルへ',
+  topicsHint: '弱点度は1に近いほど苦手\n論点をタップしてドリルへ',
   showAllTopics: 'すべて表示',
   showFewerTopics: '折りたたむ',
   pairsTitle: '取り違えやすい勘定科目',
@@ -43,7 +43,7 @@ export const ja = {
   readFailed: '学習の記録を読み込めませんでした',
   damagedTitle: 'この回の解答を表示できません',
   damagedMessage:
-    '保存されている解答のデータが壊れています。成績（正解数 {{correctCount}} / {{totalCount}}）と、ほかの回の記録は残っています。',
+    '解答のデータが壊れています。\n成績（正解数 {{correctCount}} / {{totalCount}}）と、ほかの回の記録は残っています。',
 };
 
 export const en: typeof ja = {
@@ -63,7 +63,7 @@ export const en: typeof ja = {
   weakness: 'Weakness',
   topicLabel:
     '{{name}}. Attempts {{attempts}}, accuracy {{accuracy}}, weakness {{weakness}}. Start a drill',
-  topicsHint: 'Tap a topic to drill it',
+  topicsHint: 'Weakness runs from 0 to 1\nTap a topic to drill it',
   showAllTopics: 'Show all',
   showFewerTopics: 'Show fewer',
   pairsTitle: 'Accounts you confuse',

@@ -19,13 +19,13 @@ export const ja = {
 
 export const en: typeof ja = {
   todayAttempts: 'Attempts today',
-  overallAccuracy: 'Overall accuracy',
+  overallAccuracy: 'Accuracy',
   best: 'Best ({{level}})',
   coverage: 'Studied {{seenCount}} / {{totalCount}}',
   standardSummary: '10 questions, no time limit',
-  timeAttackSummary: '15 questions, 20 s each, combos',
-  weaknessSummary_one: 'Revisit the {{count}} question you missed',
-  weaknessSummary_other: 'Revisit the {{count}} questions you missed',
+  timeAttackSummary: '15 questions, 20 seconds each',
+  weaknessSummary_one: 'Revisit {{count}} missed question',
+  weaknessSummary_other: 'Revisit {{count}} missed questions',
   weaknessEmpty: 'Revisit the questions you miss',
   resume: 'Resume your session',
   resumeDetail: '{{mode}} · question {{number}} of {{totalCount}}',

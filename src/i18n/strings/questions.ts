@@ -3,7 +3,7 @@ export const ja = {
   searchLabels: {questions: '問題を検索', glossary: '勘定科目を検索'},
   searchPlaceholders: {
     questions: '問題文・論点・科目',
-    glossary: '科目名・よみ・英語名',
+    glossary: '科目名・よみ',
   },
   clearSearch: '検索語を消去',
   filtersLabel: '絞り込み',
@@ -34,7 +34,7 @@ export const en: typeof ja = {
   views: {questions: 'List', glossary: 'Glossary'},
   searchLabels: {questions: 'Search questions', glossary: 'Search accounts'},
   searchPlaceholders: {
-    questions: 'Text, topic, account',
+    questions: 'Text or account',
     glossary: 'Name or reading',
   },
   clearSearch: 'Clear search',

@@ -39,14 +39,14 @@ export const ja = {
   plannedCount_other: '{{count}}問を出題します',
   noTopics: '論点を1つ以上選んでください',
   noQuestions: {
-    weakness: 'まだ間違えた問題はありません。通常ドリルを解いてみましょう',
+    weakness: 'まだ間違えた問題はありません\n通常ドリルを解いてみましょう',
     dailyReview: '今日の復習は終わりました。また明日続けましょう',
   },
   start: 'はじめる',
   replaceTitle: '途中の模試があります',
   replaceMessage:
     '新しくはじめると、途中の模試は採点されずに終了します。続きはホームから再開できます。',
-  replaceConfirm: '新しくはじめる',
+  replaceConfirm: 'はじめる',
 };
 
 export const en: typeof ja = {
@@ -80,7 +80,7 @@ export const en: typeof ja = {
   topicsTitle: 'Topics',
   selectAll: 'All',
   selectNone: 'None',
-  keypad: 'Type amounts on a keypad',
+  keypad: 'Use the keypad',
   keypadDetail: 'No amount cards: work out each figure, as in the exam.',
   qualifyingCount: 'Questions that qualify',
   lastMissedCount: 'Missed last time',

@@ -7,16 +7,22 @@ import {BoardViewport} from './board/BoardViewport';
 import {FirstDrillHint} from './board/FirstDrillHint';
 import {TAccountBoard} from './board/TAccountBoard';
 import {DragLayer} from './drag/DragLayer';
+import {useIsShortScreen} from './drillLayout';
 import {DrillHeader} from './header/DrillHeader';
 import {InputPanel} from './tray/InputPanel';
 import {useOpenQuestion} from './useOpenQuestion';
 
 function QuestionCard(): ReactElement {
   const question = useOpenQuestion();
+  const size = useIsShortScreen() ? 'body' : 'large';
   return (
     <View style={useStyles().questionCard}>
       {question && (
-        <TransactionText testID="transaction-text" question={question} />
+        <TransactionText
+          testID="transaction-text"
+          question={question}
+          size={size}
+        />
       )}
     </View>
   );
@@ -24,13 +30,16 @@ function QuestionCard(): ReactElement {
 
 /** Reads no state itself: each part subscribes to only what it shows. */
 export function DrillScreen(): ReactElement {
+  // On a short screen, a hint below the board would be out of view.
+  const isHintFirst = useIsShortScreen();
   return (
     <DragLayer>
       <DrillHeader />
       <BoardViewport>
+        {isHintFirst && <FirstDrillHint isAboveBoard />}
         <QuestionCard />
         <TAccountBoard />
-        <FirstDrillHint />
+        {!isHintFirst && <FirstDrillHint />}
       </BoardViewport>
       <InputPanel />
       <BoardAnnouncer />

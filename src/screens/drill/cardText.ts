@@ -3,6 +3,8 @@ import {formatNumber} from '../../utils/format';
 
 const BASE_FONT_SIZE = 14;
 const MIN_TITLE_FONT_SIZE = 11;
+/** A larger scale would grow the tray until it covers the board. */
+const MAX_FONT_SCALE = 1.4;
 /** The border, and the clearance inside it. */
 const HORIZONTAL_INSET = 5;
 
@@ -12,17 +14,35 @@ const COMMA_WIDTH = 0.33;
 
 /** A long account title reads best when it breaks before one of these words. */
 const WORD_START_PATTERN =
-  /減価償却累計額|有価証券|評価差額金|売却|評価|除却|圧縮|繰入|戻入|引当金|預り金|売掛金|剰余金|当期純|事業税|仮勘定|発生益|受贈益|取立益|証拠金|調整額|積立金|債券|持分|電子記録|前払|法人税|(?<=預金)./g;
+  /減価償却|累計額|有価証券|評価差額金|売却|評価|除却|圧縮|繰入|戻入|引当金|預り金|売掛金|貸付金|立替金|剰余金|当期純|住民税|事業税|消費税|固定資産税|仮勘定|発生益|受贈益|取立益|証拠金|調整額|積立金|債券|持分|電子記録|前払|法人税|リース料|(?:受取|支払)手形|(?:株式|資産|負債|費用|償却|利息|見返|債権|債務)$|(?<=預金)./g;
 
 interface CardTextFit {
   readonly lines: string[];
   readonly fontSize: number;
-  /** How far the system's text size may enlarge `fontSize`; undefined for no limit. */
-  readonly maxFontScale?: number;
+  /** How far the system's text size may enlarge `fontSize` before a line would wrap. */
+  readonly maxFontScale: number;
 }
 
 export function formatCard(card: Card): string {
   return typeof card === 'number' ? formatNumber(card) : card;
+}
+
+/** `emCount` is the width of the longest of `lines`. */
+function fitLines(
+  lines: string[],
+  emCount: number,
+  textWidth: number,
+): CardTextFit {
+  const maxFontSize = Math.floor(textWidth / emCount);
+  const fontSize = Math.min(
+    lines.length > 2 ? MIN_TITLE_FONT_SIZE : BASE_FONT_SIZE,
+    maxFontSize,
+  );
+  return {
+    lines,
+    fontSize,
+    maxFontScale: Math.min(MAX_FONT_SCALE, maxFontSize / fontSize),
+  };
 }
 
 function fitAmount(amount: number, textWidth: number): CardTextFit {
@@ -30,39 +50,49 @@ function fitAmount(amount: number, textWidth: number): CardTextFit {
   const digitCount = String(amount).length;
   const emCount =
     digitCount * DIGIT_WIDTH + (text.length - digitCount) * COMMA_WIDTH;
-  const maxFontSize = Math.floor(textWidth / emCount);
-  const fontSize = Math.min(BASE_FONT_SIZE, maxFontSize);
-  return {lines: [text], fontSize, maxFontScale: maxFontSize / fontSize};
+  return fitLines([text], emCount, textWidth);
 }
 
-/** The word boundary nearest the middle that leaves both lines within `maxLength`. */
-function findBreakIndex(title: string, maxLength: number): number {
+function listWordStarts(title: string): number[] {
+  return [...title.matchAll(WORD_START_PATTERN)]
+    .map(match => match.index)
+    .filter(index => index > 0);
+}
+
+/** Breaks at the word start nearest the middle that leaves both lines within `maxLength`. */
+function splitInTwo(title: string, maxLength: number): string[] {
   const getLongerLength = (index: number): number =>
     Math.max(index, title.length - index);
-  const [breakIndex = Math.ceil(title.length / 2)] = [
-    ...title.matchAll(WORD_START_PATTERN),
-  ]
-    .map(match => match.index)
-    .filter(index => index > 0 && getLongerLength(index) <= maxLength)
+  const [breakIndex = Math.ceil(title.length / 2)] = listWordStarts(title)
+    .filter(index => getLongerLength(index) <= maxLength)
     .sort((first, second) => getLongerLength(first) - getLongerLength(second));
-  return breakIndex;
+  return [title.slice(0, breakIndex), title.slice(breakIndex)];
+}
+
+function splitTitle(title: string, maxLength: number): string[] {
+  if (title.length <= 2 * maxLength) {
+    return splitInTwo(title, maxLength);
+  }
+  const minIndex = title.length - maxLength;
+  const lastLineIndex =
+    listWordStarts(title).find(index => index >= minIndex) ?? minIndex;
+  return [
+    ...splitInTwo(title.slice(0, lastLineIndex), maxLength),
+    title.slice(lastLineIndex),
+  ];
 }
 
 function fitTitle(title: string, textWidth: number): CardTextFit {
-  const getFontSize = (lineLength: number): number =>
-    Math.min(BASE_FONT_SIZE, Math.floor(textWidth / lineLength));
-  if (getFontSize(title.length) > MIN_TITLE_FONT_SIZE) {
-    return {lines: [title], fontSize: getFontSize(title.length)};
+  const singleLineFit = fitLines([title], title.length, textWidth);
+  if (singleLineFit.fontSize > MIN_TITLE_FONT_SIZE) {
+    return singleLineFit;
   }
-  const maxLength = Math.floor(textWidth / MIN_TITLE_FONT_SIZE);
-  if (title.length > 2 * maxLength) {
-    return {lines: [title], fontSize: MIN_TITLE_FONT_SIZE};
-  }
-  const index = findBreakIndex(title, maxLength);
-  return {
-    lines: [title.slice(0, index), title.slice(index)],
-    fontSize: getFontSize(Math.max(index, title.length - index)),
-  };
+  const lines = splitTitle(title, Math.floor(textWidth / MIN_TITLE_FONT_SIZE));
+  return fitLines(
+    lines,
+    Math.max(...lines.map(line => line.length)),
+    textWidth,
+  );
 }
 
 export function getCardTextFit(card: Card, cardWidth: number): CardTextFit {

@@ -2,9 +2,15 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {COLUMN_STYLE, PAGE_MARGIN} from '../../theme/metrics';
 
 export const CARD_GAP = 6;
+const MAX_SHORT_SCREEN_HEIGHT = 700;
 
 /** The width between the page margins. Cards are sized from it before layout. */
 export function useContentWidth(): number {
   const {width} = useSafeAreaFrame();
   return Math.min(width, COLUMN_STYLE.maxWidth) - 2 * PAGE_MARGIN;
+}
+
+/** Whether the tray leaves too little height for a typical question and its board. */
+export function useIsShortScreen(): boolean {
+  return useSafeAreaFrame().height <= MAX_SHORT_SCREEN_HEIGHT;
 }

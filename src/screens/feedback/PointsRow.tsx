@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {PopIn} from '../../components/PopIn';
@@ -27,7 +27,7 @@ export function PointsRow({run}: PointsRowProps): ReactElement {
   const seconds = toRemainingSeconds(getRemainingMs({...run, position}));
   return (
     <Row isJustified>
-      <View>
+      <View style={styles.points}>
         <AppText testID="points-earned" size="title" isBold>
           +{t('common.points', {points})}
         </AppText>
@@ -48,6 +48,7 @@ export function PointsRow({run}: PointsRowProps): ReactElement {
             testID="feedback-combo"
             size="title"
             color={comboColor}
+            maxFontSizeMultiplier={1.1}
             isBold>
             {t('common.combo', {combo})}
           </AppText>
@@ -56,3 +57,5 @@ export function PointsRow({run}: PointsRowProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({points: {flexShrink: 1}});

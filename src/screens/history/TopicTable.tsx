@@ -104,7 +104,7 @@ export function TopicTable({stats, onStart}: TopicTableProps): ReactElement {
       {rows.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(row => (
         <TopicRow key={row.topic.id} row={row} onStart={onStart} />
       ))}
-      <Row>
+      <Row style={styles.footer}>
         <AppText size="caption" color="secondary" style={styles.name}>
           {t('history.topicsHint')}
         </AppText>
@@ -134,6 +134,7 @@ const useStyles = createStylesHook(palette => ({
     borderBottomColor: palette.border,
     borderBottomWidth: 1,
   },
+  footer: {paddingVertical: 4},
   name: {flex: 1},
   cell: {textAlign: 'right'},
   toggle: {flexDirection: 'row', alignItems: 'center', gap: 2},

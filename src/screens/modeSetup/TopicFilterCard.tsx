@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ListRow} from '../../components/ListRow';
 import {SectionCard} from '../../components/SectionCard';
@@ -32,6 +33,7 @@ export function TopicFilterCard({
         <Touchable
           key={name}
           testID={`topics-${name}`}
+          style={styles.shortcut}
           onPress={() => onChange(ids)}>
           <AppText color="primary" isBold isCentered>
             {title}
@@ -71,3 +73,5 @@ export function TopicFilterCard({
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({shortcut: {paddingLeft: 8}});

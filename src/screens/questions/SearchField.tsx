@@ -71,7 +71,7 @@ export function SearchField({
           aria-live="polite"
           size="caption"
           color="secondary"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.1}
           style={!hasQuery && styles.trailingCount}>
           {resultCountText}
         </AppText>

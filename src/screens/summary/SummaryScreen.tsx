@@ -26,7 +26,7 @@ export function SummaryScreen({
             testID="navigate-home"
             variant="outline"
             icon="home"
-            flex={2}
+            flex={1}
             title={t('summary.home')}
             onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
           />

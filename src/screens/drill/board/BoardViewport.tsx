@@ -6,6 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {findEmptySlot, type SlotAddress} from '../../../domain/board';
 import {MAX_LINES_PER_SIDE} from '../../../domain/journal';
 import type {RootState} from '../../../store/createAppStore';
@@ -68,7 +69,8 @@ export function BoardViewport({children}: PropsWithChildren): ReactElement {
     let previousBoard = store.getState().board;
     return store.subscribe(() => {
       const {board} = store.getState();
-      if (board !== previousBoard) {
+      // Opening a prepared question gives an equal board, which is not an action.
+      if (!shallowEqual(board, previousBoard)) {
         hasActedRef.current = board.item === previousBoard.item;
         previousBoard = board;
         updateScrollOffset();
@@ -90,6 +92,7 @@ export function BoardViewport({children}: PropsWithChildren): ReactElement {
         ref={scrollViewRef}
         testID="board-viewport"
         alwaysBounceVertical={false}
+        persistentScrollbar
         onLayout={event =>
           recordHeight('viewport', event.nativeEvent.layout.height)
         }

@@ -14,13 +14,21 @@ const HINTS = [
   {name: 'drag', icon: 'cursor-move'},
 ] as const;
 
+interface FirstDrillHintProps {
+  /** Keeps the hint for the whole question, since hiding it would move the board. */
+  readonly isAboveBoard?: boolean;
+}
+
 /** Shows until the learner has filled a line on both sides for the first time. */
-export function FirstDrillHint(): ReactElement | null {
+export function FirstDrillHint({
+  isAboveBoard = false,
+}: FirstDrillHintProps): ReactElement | null {
   const {t} = useTranslation();
   const isVisible = useAppSelector(
     state =>
       selectStats(state).totals.attempts === 0 &&
-      !hasCompleteLineOnEachSide(selectDraft(state)),
+      state.board.position === 0 &&
+      (isAboveBoard || !hasCompleteLineOnEachSide(selectDraft(state))),
   );
   return isVisible ? (
     <View testID="drill-hint" style={styles.hint}>
@@ -37,6 +45,6 @@ export function FirstDrillHint(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  hint: {alignSelf: 'center', maxWidth: '100%', paddingTop: 4, gap: 6},
+  hint: {alignSelf: 'center', maxWidth: '100%', gap: 3},
   text: {flexShrink: 1},
 });

@@ -70,7 +70,9 @@ export function SubmitExamButton({
       {placement === 'header' ? (
         <Touchable testID="submit-exam" onPress={openDialog}>
           <View style={styles.outline}>
-            <HeaderText size="body">{title}</HeaderText>
+            <HeaderText size="body" maxFontSizeMultiplier={1.1}>
+              {title}
+            </HeaderText>
           </View>
         </Touchable>
       ) : (
@@ -97,7 +99,7 @@ export function SubmitExamButton({
 
 const useStyles = createStylesHook(palette => ({
   outline: {
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 4,
     borderColor: palette.onFill,
     borderWidth: 1,

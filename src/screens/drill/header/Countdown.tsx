@@ -22,7 +22,7 @@ export function Countdown({scope}: CountdownProps): ReactElement {
   const time = scope === 'question' ? String(seconds) : formatDuration(seconds);
   const isUrgent = seconds <= URGENT_SECONDS[scope];
   const text = (
-    <HeaderText testID="countdown" style={styles.time}>
+    <HeaderText testID="countdown" allowFontScaling={false} style={styles.time}>
       {time}
     </HeaderText>
   );
@@ -51,9 +51,15 @@ const useStyles = createStylesHook(palette => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     borderRadius: 18,
   },
   urgentTimer: {backgroundColor: palette.errorFill},
-  time: {minWidth: 28, fontSize: 22, lineHeight: 34, textAlign: 'center'},
+  time: {
+    minWidth: 28,
+    fontSize: 22,
+    lineHeight: 32,
+    paddingBottom: 2,
+    textAlign: 'center',
+  },
 }));

@@ -68,6 +68,13 @@ export function DrillHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  start: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4},
+  // `minWidth` fits the leave button and a two-digit counter at the largest header size.
+  start: {
+    flex: 1,
+    minWidth: 116,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
   end: {flex: 1, alignItems: 'flex-end'},
 });

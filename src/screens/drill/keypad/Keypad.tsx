@@ -106,10 +106,12 @@ export function Keypad(): ReactElement {
                 <Icon name="backspace-outline" size={22} />
               ) : (
                 <AppText
-                  size="title"
+                  size={
+                    variant === 'digit' || text.length === 1 ? 'title' : 'body'
+                  }
                   color={TEXT_COLORS[variant]}
                   isBold
-                  maxFontSizeMultiplier={1.1}>
+                  maxFontSizeMultiplier={1.2}>
                   {text}
                 </AppText>
               )}

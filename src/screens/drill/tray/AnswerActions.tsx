@@ -50,7 +50,7 @@ const SubmitButton = memo(function SubmitButtonView({
     <>
       <AppButton
         testID="submit-answer"
-        flex={4}
+        flex={1}
         title={t('drill.submit')}
         disabled={!isEnabled}
         onPress={requestSubmission}
@@ -98,7 +98,6 @@ export function AnswerActions(): ReactElement {
         testID="check-balance"
         variant="outline"
         icon="scale-balance"
-        flex={3}
         title={t('drill.checkBalance')}
         onPress={() => dispatch(balanceChecked())}
       />

@@ -38,7 +38,7 @@ function Flash({isBalanced}: FlashProps): ReactElement {
 
 const BarText = memo(function BarTextView(props: AppTextProps): ReactElement {
   return (
-    <AppText size="caption" isBold maxFontSizeMultiplier={1.3} {...props} />
+    <AppText size="caption" isBold maxFontSizeMultiplier={1.15} {...props} />
   );
 });
 
@@ -90,6 +90,7 @@ const useStyles = createStylesHook(palette => ({
     ...COLUMN_STYLE,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: 4,
     justifyContent: 'space-between',
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: 6,

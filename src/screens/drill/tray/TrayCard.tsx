@@ -74,11 +74,13 @@ export const TrayCard = memo(function TrayCardView({
 const useStyles = createStylesHook(palette => ({
   badge: {
     position: 'absolute',
-    top: -6,
+    top: -8,
     right: -4,
-    width: 18,
+    width: 16,
+    height: 16,
+    justifyContent: 'center',
     alignItems: 'center',
-    borderRadius: 9,
+    borderRadius: 8,
     backgroundColor: palette.primaryFill,
   },
 }));

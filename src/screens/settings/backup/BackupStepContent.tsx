@@ -46,12 +46,13 @@ function CountsPanel({
 function DateRows({summary}: {readonly summary: BackupSummary}): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
+  const styles = useStyles();
   return (
     <View>
       {DATE_NAMES.map(name => {
         const date = summary[name];
         return (
-          <Row key={name} accessible isJustified>
+          <Row key={name} accessible isJustified style={styles.dateRow}>
             <AppText color="secondary">{t(`backup.dates.${name}`)}</AppText>
             <AppText>
               {date ? formatDate(parseISO(date), language) : NO_VALUE}
@@ -146,6 +147,7 @@ export function BackupStepContent({step}: StepProps): ReactElement {
 
 const useStyles = createStylesHook(palette => ({
   content: {gap: 10},
+  dateRow: {flexWrap: 'wrap', rowGap: 0},
   panel: {
     padding: 12,
     gap: 10,
