@@ -41,9 +41,9 @@ async function captureDrag(app: AppDriver): Promise<Buffer> {
     `amount-card-${creditLines.at(-1)?.amount}`,
     slotTestId,
   );
-  // Off center, so that the highlighted slot shows under the card.
+  // Short of the slot, which the card would otherwise cover.
   const {x, y} = await app.getCenter(slotTestId);
-  await pointer.moveTo({x: x - 14, y: y + 21});
+  await pointer.moveTo({x: x - 50, y: y + 135});
   const screen = await captureScreen(app);
   await pointer.releasePointer();
   return screen;

@@ -8,6 +8,14 @@ import {runTour, TOURS} from '../../test/e2e/support/tours';
 /** Covers a card's release fade, and a virtualized list's next batch of rows. */
 const RENDER_DELAY_MS = 250;
 
+async function waitUntilIdle(page: Page): Promise<void> {
+  await page.evaluate(async delayMs => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => setTimeout(resolve, delayMs));
+    await new Promise(requestAnimationFrame);
+  }, RENDER_DELAY_MS);
+}
+
 /** Runs in the page. An open dialog hides the page behind it. */
 function findScrollView(): Element | undefined {
   const root = document.querySelector('[aria-modal=true]') ?? document;
@@ -51,7 +59,7 @@ for (const [tourName, tour] of Object.entries(TOURS)) {
     }
     await runTour(app, tour, async sceneName => {
       const basePath = path.join(outputDirectory, sceneName);
-      await page.waitForTimeout(RENDER_DELAY_MS);
+      await waitUntilIdle(page);
       await page.screenshot({path: `${basePath}.png`});
       await capturePageEnd(page, `${basePath}.end.png`);
     });
