@@ -15,7 +15,7 @@ const HINTS = [
 ] as const;
 
 interface FirstDrillHintProps {
-  /** Keeps the hint for the whole question, since hiding it would move the board. */
+  /** The hint then keeps its height when it hides, so that the board does not move. */
   readonly isAboveBoard?: boolean;
 }
 
@@ -24,14 +24,18 @@ export function FirstDrillHint({
   isAboveBoard = false,
 }: FirstDrillHintProps): ReactElement | null {
   const {t} = useTranslation();
-  const isVisible = useAppSelector(
+  const isFirstQuestion = useAppSelector(
     state =>
-      selectStats(state).totals.attempts === 0 &&
-      state.board.position === 0 &&
-      (isAboveBoard || !hasCompleteLineOnEachSide(selectDraft(state))),
+      selectStats(state).totals.attempts === 0 && state.board.position === 0,
   );
-  return isVisible ? (
-    <View testID="drill-hint" style={styles.hint}>
+  const isVisible = useAppSelector(
+    state => isFirstQuestion && !hasCompleteLineOnEachSide(selectDraft(state)),
+  );
+  return isVisible || (isFirstQuestion && isAboveBoard) ? (
+    <View
+      testID="drill-hint"
+      aria-hidden={!isVisible}
+      style={[styles.hint, !isVisible && styles.hidden]}>
       {HINTS.map(({name, icon}) => (
         <Row key={name}>
           <Icon name={icon} size={18} />
@@ -46,5 +50,6 @@ export function FirstDrillHint({
 
 const styles = StyleSheet.create({
   hint: {alignSelf: 'center', maxWidth: '100%', gap: 3},
+  hidden: {opacity: 0},
   text: {flexShrink: 1},
 });
