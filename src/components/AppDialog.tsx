@@ -1,10 +1,11 @@
 import {Dialog} from '@rneui/themed';
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {Component, PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, type ModalProps} from 'react-native';
+import {Modal, ScrollView, type ModalProps} from 'react-native';
 import {createStylesHook, getSurfaceStyle} from '../theme/styles';
 import {AppButton} from './AppButton';
 import {AppText} from './AppText';
+import {TapBlocker} from './DoubleTapGuard';
 import {Row} from './Row';
 
 interface AppDialogProps extends PropsWithChildren {
@@ -39,6 +40,15 @@ const SUPPORTED_ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'landscape',
 ];
 
+function GuardedModal({children, ...props}: ModalProps): ReactElement {
+  return (
+    <Modal {...props}>
+      {children}
+      <TapBlocker screenKey={props['aria-label'] ?? ''} />
+    </Modal>
+  );
+}
+
 /** Visible while it is mounted. */
 export function AppDialog({
   title,
@@ -54,6 +64,8 @@ export function AppDialog({
   return (
     <Dialog
       isVisible
+      // RNEUI types this prop as a class, but renders any component.
+      ModalComponent={GuardedModal as unknown as typeof Component}
       aria-label={title}
       onBackdropPress={onCancel}
       onShow={onShow}

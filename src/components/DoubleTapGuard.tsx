@@ -1,4 +1,7 @@
 import {
+  createContext,
+  useCallback,
+  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -28,9 +31,31 @@ function areTapsClose(first: Position, second: Position): boolean {
   );
 }
 
-interface DoubleTapGuardProps extends PropsWithChildren {
+interface GuardState {
+  readonly blocker: Position | null;
+  readonly blockLastTap: () => void;
+}
+
+const GuardContext = createContext<GuardState>({
+  blocker: null,
+  blockLastTap: () => {},
+});
+
+interface TapBlockerProps {
   /** Changes whenever a tap has replaced what is on the screen. */
   readonly screenKey: string;
+}
+
+/** Covers the last tap when it mounts, unmounts or `screenKey` changes. A modal needs its own. */
+export function TapBlocker({screenKey}: TapBlockerProps): ReactElement | null {
+  const {blocker, blockLastTap} = useContext(GuardContext);
+  useLayoutEffect(() => {
+    blockLastTap();
+    return blockLastTap;
+  }, [blockLastTap, screenKey]);
+  return (
+    blocker && <View collapsable={false} style={[styles.blocker, blocker]} />
+  );
 }
 
 /**
@@ -40,17 +65,17 @@ interface DoubleTapGuardProps extends PropsWithChildren {
 export function DoubleTapGuard({
   screenKey,
   children,
-}: DoubleTapGuardProps): ReactElement {
+}: PropsWithChildren<TapBlockerProps>): ReactElement {
   const containerRef = useRef<View>(null);
   const lastTapRef = useRef<Position | null>(null);
   const [blocker, setBlocker] = useState<Position | null>(null);
 
-  useLayoutEffect(() => {
+  const blockLastTap = useCallback(() => {
     if (lastTapRef.current) {
       setBlocker(lastTapRef.current);
       lastTapRef.current = null;
     }
-  }, [screenKey]);
+  }, []);
 
   useEffect(() => {
     if (blocker) {
@@ -79,10 +104,10 @@ export function DoubleTapGuard({
       onStartShouldSetResponderCapture={recordTap}
       // In a browser, only pointer events bubble out of a dialog.
       onPointerDown={recordTap}>
-      {children}
-      {blocker && (
-        <View collapsable={false} style={[styles.blocker, blocker]} />
-      )}
+      <GuardContext value={{blocker, blockLastTap}}>
+        {children}
+        <TapBlocker screenKey={screenKey} />
+      </GuardContext>
     </View>
   );
 }

@@ -3,14 +3,21 @@ import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
 
 /** The second tap comes 150 ms after the first, once `nextTestId` is on the screen. */
-async function doubleTap(app: AppDriver, testId: string, nextTestId: string) {
+async function doubleTapAt(
+  app: AppDriver,
+  {x, y}: {x: number; y: number},
+  nextTestId: string,
+) {
   await app.page.clock.fastForward(1000);
-  const {x, y} = await app.getCenter(testId);
   await app.page.touchscreen.tap(x, y);
   await expect(app.getElement(nextTestId)).toBeVisible();
   await app.page.clock.runFor(150);
   await app.page.touchscreen.tap(x, y);
   await app.page.clock.runFor(500);
+}
+
+async function doubleTap(app: AppDriver, testId: string, nextTestId: string) {
+  await doubleTapAt(app, await app.getCenter(testId), nextTestId);
 }
 
 test.beforeEach(({app}) => app.launchWithPausedClock({ads: 'failed'}));
@@ -69,4 +76,37 @@ test('a double tap on Next in a mock advances one question', async ({app}) => {
   await doubleTap(app, 'next-exam-question', 'transaction-text');
 
   await expect(app.getElement('drill-progress')).toHaveText('2 / 15');
+});
+
+test('a double tap neither confirms the dialog that it opens nor presses what a closed dialog covered', async ({
+  app,
+  page,
+}) => {
+  await app.startSession('standard');
+  await app.answerQuestion();
+  await app.tapElements(
+    'leave-session',
+    'dialog-confirm',
+    'tab-settings',
+    'reset-history',
+  );
+  const confirmPoint = await app.getCenter('dialog-confirm');
+  await page.keyboard.press('Escape');
+  // Scrolls the row to exactly where the dialog's buttons appear.
+  await app.getElement('reset-history').evaluate((row, y) => {
+    const {top, height} = row.getBoundingClientRect();
+    let scroller = row.parentElement!;
+    while (scroller.scrollTop === 0) {
+      scroller = scroller.parentElement!;
+    }
+    scroller.scrollTop += top + height / 2 - y;
+  }, confirmPoint.y);
+
+  await doubleTapAt(app, confirmPoint, 'dialog-confirm');
+  await expect(app.getElement('dialog-confirm')).toBeVisible();
+
+  await doubleTap(app, 'dialog-cancel', 'reset-history');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await app.tapElements('tab-home');
+  await expect(app.getElement('today-attempt-count')).toHaveText('1');
 });
