@@ -53,7 +53,11 @@ function FeedbackCards({attempt}: AttemptFeedbackProps): ReactElement {
         </AppText>
       </SectionCard>
       {differences.length > 0 && (
-        <DifferencesCard question={question} differences={differences} />
+        <DifferencesCard
+          question={question}
+          userLines={attempt.userLines}
+          differences={differences}
+        />
       )}
       <ExplanationCard question={question} />
     </>

@@ -4,23 +4,26 @@ import {View} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import type {Question} from '../../domain/content';
 import type {Difference} from '../../domain/differences';
+import type {JournalLine} from '../../domain/journal';
 import {AppText} from '../AppText';
 import {SectionCard} from '../SectionCard';
 import {describeDifference} from './describeDifference';
 
 interface DifferencesCardProps {
   readonly question: Question;
+  readonly userLines: readonly JournalLine[];
   readonly differences: readonly Difference[];
 }
 
 export function DifferencesCard({
   question,
+  userLines,
   differences,
 }: DifferencesCardProps): ReactElement {
   const {t} = useTranslation();
   const {questionBank} = useServices();
   const descriptions = differences.map(difference =>
-    describeDifference(difference, {t, question, questionBank}),
+    describeDifference(difference, {t, question, questionBank, userLines}),
   );
   const notes = descriptions.map(({note}) => note);
   return (

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Question} from '../../domain/content';
 import type {Difference} from '../../domain/differences';
-import {getOppositeSide, type JournalLine} from '../../domain/journal';
+import type {JournalLine} from '../../domain/journal';
 import type {QuestionBank} from '../../services/types';
 import {formatNumber} from '../../utils/format';
 
@@ -9,6 +9,8 @@ interface DescriptionContext {
   readonly t: TFunction;
   readonly question: Question;
   readonly questionBank: QuestionBank;
+  /** As the learner entered them, unmerged. */
+  readonly userLines: readonly JournalLine[];
 }
 
 interface DifferenceDescription {
@@ -16,90 +18,116 @@ interface DifferenceDescription {
   readonly note: string | undefined;
 }
 
-function explainNormalSide(
-  account: string,
-  {t, questionBank}: DescriptionContext,
-): string | undefined {
-  const {normalSide = 'either', definition} =
-    questionBank.findAccount(account) ?? {};
-  return normalSide === 'either'
-    ? definition
-    : t('feedback.notes.normalSide', {
-        account,
-        increaseSide: t(`common.sides.${normalSide}`),
-        decreaseSide: t(`common.sides.${getOppositeSide(normalSide)}`),
-      });
+function getLineOptions(
+  line: JournalLine,
+  t: TFunction,
+): {replace: Record<string, string>} {
+  return {
+    replace: {
+      side: t(`common.sides.${line.side}`),
+      account: line.account,
+      amount: formatNumber(line.amount),
+    },
+  };
 }
 
-/** The distractor's note, or the line that a misplaced correct amount belongs to. */
-function explainAmount(
-  amount: number,
+/** Why an answer line is on its side. An account outside the five elements has only its definition. */
+function explainSide(
+  line: JournalLine,
+  {t, questionBank}: DescriptionContext,
+): string | undefined {
+  const account = questionBank.findAccount(line.account);
+  if (!account || account.element === 'other') {
+    return account?.definition;
+  }
+  const change = line.side === account.normalSide ? 'increase' : 'decrease';
+  return t(`feedback.notes.${change}`, getLineOptions(line, t));
+}
+
+/** The distractor's note, or where the answer uses a card that the learner misplaced. */
+function explainCard(
+  line: JournalLine,
+  kind: 'account' | 'amount',
   {t, question}: DescriptionContext,
 ): string | undefined {
-  const owner = question.correctLines.find(line => line.amount === amount);
+  const owner = question.correctLines.find(
+    correctLine => correctLine[kind] === line[kind],
+  );
   return owner
-    ? t('feedback.notes.misplacedAmount', {
-        amount: formatNumber(amount),
-        account: owner.account,
-        side: t(`common.sides.${owner.side}`),
-      })
-    : question.amountNotes[amount];
+    ? t(`feedback.notes.misplaced.${kind}`, getLineOptions(owner, t))
+    : question[`${kind}Notes`][line[kind]];
+}
+
+function describeWrongAmount(
+  submitted: JournalLine,
+  expected: JournalLine,
+  context: DescriptionContext,
+): DifferenceDescription {
+  const {t, userLines} = context;
+  const amounts = userLines
+    .filter(
+      ({side, account}) =>
+        side === submitted.side && account === submitted.account,
+    )
+    .map(({amount}) => formatNumber(amount));
+  return {
+    heading: t('feedback.differences.wrongAmount', {
+      account: expected.account,
+      submitted: amounts.join(' + '),
+      expected: formatNumber(expected.amount),
+    }),
+    note:
+      amounts.length > 1
+        ? t('feedback.notes.summed')
+        : explainCard(submitted, 'amount', context),
+  };
 }
 
 export function describeDifference(
   difference: Difference,
   context: DescriptionContext,
 ): DifferenceDescription {
-  const {t, question, questionBank} = context;
-  const getLineValues = (line: JournalLine): Record<string, string> => ({
-    side: t(`common.sides.${line.side}`),
-    account: line.account,
-    amount: formatNumber(line.amount),
-  });
-
+  const {t, question} = context;
   switch (difference.kind) {
     case 'wrongAccount':
       return {
         heading: `${difference.submitted.account} → ${difference.expected.account}`,
-        note: question.accountNotes[difference.submitted.account],
+        note: explainCard(difference.submitted, 'account', context),
       };
     case 'wrongAmount':
-      return {
-        heading: t('feedback.differences.wrongAmount', {
-          account: difference.expected.account,
-          submitted: formatNumber(difference.submitted.amount),
-          expected: formatNumber(difference.expected.amount),
-        }),
-        note: explainAmount(difference.submitted.amount, context),
-      };
+      return describeWrongAmount(
+        difference.submitted,
+        difference.expected,
+        context,
+      );
     case 'wrongSide':
-      return {
-        heading: t('feedback.differences.wrongSide', {
-          replace: getLineValues(difference.expected),
-        }),
-        note: explainNormalSide(difference.expected.account, context),
-      };
     case 'missingLine':
       return {
-        heading: t('feedback.differences.missingLine', {
-          replace: getLineValues(difference.expected),
-        }),
-        note: questionBank.findAccount(difference.expected.account)?.definition,
+        heading: t(
+          `feedback.differences.${difference.kind}`,
+          getLineOptions(difference.expected, t),
+        ),
+        note: explainSide(difference.expected, context),
       };
     case 'extraLine':
       return {
-        heading: t('feedback.differences.extraLine', {
-          replace: getLineValues(difference.submitted),
-        }),
-        note: question.accountNotes[difference.submitted.account],
+        heading: t(
+          'feedback.differences.extraLine',
+          getLineOptions(difference.submitted, t),
+        ),
+        note: explainCard(difference.submitted, 'account', context),
       };
     case 'notNetted':
-    case 'wronglyNetted':
+    case 'wronglyNetted': {
+      const {kind, account} = difference;
+      const distractorNote = question.accountNotes[account];
       return {
-        heading: t(`feedback.differences.${difference.kind}`, {
-          account: difference.account,
-        }),
-        note: t(`feedback.notes.${difference.kind}`),
+        heading: t(`feedback.differences.${kind}`, {account}),
+        note:
+          distractorNote === undefined
+            ? t(`feedback.notes.${kind}`)
+            : t('feedback.notes.cancelledOut', {distractorNote}),
       };
+    }
   }
 }

@@ -8,7 +8,7 @@ export const ja = {
   glossaryHint: '勘定科目をタップすると意味を確認できます',
   differencesTitle: '間違えたところ',
   differences: {
-    wrongSide: '{{account}}は{{side}}に記入します',
+    wrongSide: '「{{account}} {{amount}}」は{{side}}です',
     missingLine: '{{side}}に「{{account}} {{amount}}」が足りません',
     extraLine: '{{side}}の「{{account}} {{amount}}」は不要です',
     wrongAmount: '{{account}}：{{submitted}} → {{expected}}',
@@ -20,9 +20,15 @@ export const ja = {
       '差し引きの金額は合っています。借方と貸方に同じ勘定科目があるときは、相殺して1行にまとめます。',
     wronglyNetted:
       '差し引きの金額は合っていますが、この問題では借方と貸方の両方に記入します。',
-    normalSide:
-      '{{account}}は、増えるときは{{increaseSide}}、減るときや取り消すときは{{decreaseSide}}に記入します。',
-    misplacedAmount: '{{amount}}は、{{side}}の{{account}}に入る金額です。',
+    increase: '{{account}}が{{amount}}円増えるので、{{side}}に記入します。',
+    decrease: '{{account}}が{{amount}}円減るので、{{side}}に記入します。',
+    misplaced: {
+      account: 'この取引で{{account}}を記入するのは、{{side}}だけです。',
+      amount: '{{amount}}は、{{side}}の{{account}}に入る金額です。',
+    },
+    summed: '同じ側にある同じ勘定科目は、金額を合計して採点します。',
+    cancelledOut:
+      '借方と貸方で打ち消し合うので、どちらの行も不要です。{{distractorNote}}',
   },
   explanationTitle: '解説',
   timeoutCorrect:
@@ -47,7 +53,7 @@ export const en: typeof ja = {
   glossaryHint: 'Tap an account to see what it means',
   differencesTitle: 'What went wrong',
   differences: {
-    wrongSide: '{{account}} belongs on the {{side}} side',
+    wrongSide: '{{account}} {{amount}} belongs on the {{side}} side',
     missingLine: 'Missing on the {{side}} side: {{account}} {{amount}}',
     extraLine: 'Not needed on the {{side}} side: {{account}} {{amount}}',
     wrongAmount: '{{account}}: {{submitted}} → {{expected}}',
@@ -59,9 +65,17 @@ export const en: typeof ja = {
       'The net amount is right. When an account is on both sides, net it into one line.',
     wronglyNetted:
       'The net amount is right, but this question asks for the account on both sides.',
-    normalSide:
-      '{{account}} increases on the {{increaseSide}} side, and decreases or is reversed on the {{decreaseSide}} side.',
-    misplacedAmount: '{{amount}} belongs to {{account}} on the {{side}} side.',
+    increase:
+      '{{account}} increases by {{amount}}, which is recorded on the {{side}} side.',
+    decrease:
+      '{{account}} decreases by {{amount}}, which is recorded on the {{side}} side.',
+    misplaced: {
+      account: 'In this transaction, {{account}} is on the {{side}} side only.',
+      amount: '{{amount}} belongs to {{account}} on the {{side}} side.',
+    },
+    summed: 'Lines with the same side and account are added together.',
+    cancelledOut:
+      'The two lines cancel out, so neither is needed. {{distractorNote}}',
   },
   explanationTitle: 'Explanation',
   timeoutCorrect:
