@@ -6,19 +6,20 @@ import {pauseClock, resumeClock} from '../store/clockThunks';
 import {useAppDispatch} from '../store/hooks';
 import {launchApp} from '../store/launchApp';
 import {refreshDate} from '../store/learnerThunks';
+import {saveDrafts} from '../store/runPersistence';
 
-/** Catches midnight, and a change of time zone, while the app stays open. */
-const DATE_REFRESH_INTERVAL_MS = 30_000;
+/** While the app stays open, catches midnight and bounds what a crash can lose. */
+const REFRESH_INTERVAL_MS = 30_000;
 
 export function useAppLifecycle(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
     dispatch(launchApp());
     const unsubscribeFromBanner = dispatch(subscribeToBanner());
-    const intervalId = setInterval(
-      () => dispatch(refreshDate()),
-      DATE_REFRESH_INTERVAL_MS,
-    );
+    const intervalId = setInterval(() => {
+      dispatch(refreshDate());
+      dispatch(saveDrafts());
+    }, REFRESH_INTERVAL_MS);
     // iOS reports `inactive` for Notification Center, which must restart nothing.
     const subscription = AppState.addEventListener('change', status => {
       if (status === 'background') {

@@ -1,5 +1,10 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {listCompleteLines, type Board} from '../domain/board';
+import {
+  hasCompleteLineOnEachSide,
+  listCompleteLines,
+  placeCard,
+  type Board,
+} from '../domain/board';
 import type {Edition} from '../domain/content';
 import {resolveEdition} from '../domain/examDate';
 import {calculateTotals} from '../domain/journal';
@@ -57,6 +62,15 @@ export const selectDraftTotals = createSelector(
   draft => calculateTotals(listCompleteLines(draft)),
   {memoize: lruMemoize},
 );
+
+export function selectCanSubmit({session, board}: RootState): boolean {
+  // Submit enters the keypad's input first, so any input stands for an amount.
+  const draft = board.keypad?.expression
+    ? placeCard(board.draft, 1, board.keypad.slot)
+    : board.draft;
+  // After a timeout whose write failed, even an empty board must be submittable.
+  return session.isExpired || hasCompleteLineOnEachSide(draft);
+}
 
 export function selectIsBoardEditable({session}: RootState): boolean {
   return session.isQuestionOpen && !session.isSaving && !session.isExpired;

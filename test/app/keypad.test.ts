@@ -107,3 +107,26 @@ it('refuses a second use of an account on one side of a mock, and says why', asy
   await pressElements('side-credit', cardTestId);
   expect(screen.getByTestId('use-count')).toHaveTextContent('2');
 });
+
+it('submits with the last amount still in the keypad', async () => {
+  await renderApp();
+  await pressElements(
+    'mode-standard',
+    'keypad-option',
+    'topics-none',
+    'topic-accruals',
+    'start-session',
+  );
+  for (const {side, account, amount} of readQuestion().correctLines) {
+    await pressElements(
+      `side-${side}`,
+      `account-card-${account}`,
+      `amount-slot-${side}-0`,
+    );
+    await pressKeys([...String(amount)].join(' '));
+  }
+
+  await pressElements('submit-answer');
+
+  expect(screen.getByTestId('result-correct')).toBeVisible();
+});

@@ -60,6 +60,17 @@ describe('after the process is killed', () => {
     expect(screen.getByTestId('result-correct')).toBeVisible();
   });
 
+  it('has charged a mock for its idle time', async () => {
+    const services = await renderApp();
+    await startSession('mockExam');
+    await advanceTime(60_000);
+
+    await restartApp(services);
+    await pressElements('resume-session');
+
+    expect(screen.getByTestId('countdown')).toHaveTextContent('14:00');
+  });
+
   it('abandons the stored session when another starts', async () => {
     const services = await renderApp();
     await startSession('standard');

@@ -4,7 +4,6 @@ import {AppButton} from '../../../components/AppButton';
 import {AppDialog} from '../../../components/AppDialog';
 import {AppText} from '../../../components/AppText';
 import {Row} from '../../../components/Row';
-import {hasCompleteLineOnEachSide} from '../../../domain/board';
 import {balanceChecked} from '../../../store/boardSlice';
 import {
   findSubmitWarning,
@@ -12,7 +11,7 @@ import {
 } from '../../../store/boardThunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {confirmKeypad} from '../../../store/keypadThunks';
-import {selectDraft} from '../../../store/selectors';
+import {selectCanSubmit} from '../../../store/selectors';
 import {submitAnswer} from '../../../store/sessionThunks';
 import {formatYen} from '../../../utils/format';
 import {useSubmission} from '../useSubmission';
@@ -81,11 +80,7 @@ const SubmitButton = memo(function SubmitButtonView({
 });
 
 function SubmitAction(): ReactElement {
-  // After a timeout whose write failed, even an empty board must be submittable.
-  const isEnabled = useAppSelector(
-    state =>
-      state.session.isExpired || hasCompleteLineOnEachSide(selectDraft(state)),
-  );
+  const isEnabled = useAppSelector(selectCanSubmit);
   return <SubmitButton isEnabled={useDeferredValue(isEnabled) && isEnabled} />;
 }
 

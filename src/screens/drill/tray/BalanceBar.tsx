@@ -25,7 +25,7 @@ interface FlashProps {
 
 function Flash({isBalanced}: FlashProps): ReactElement {
   const styles = useStyles();
-  const opacity = useSharedValue(0.85);
+  const opacity = useSharedValue(0.55);
   useEffect(() => opacity.set(withTiming(0, FLASH_TIMING)), [opacity]);
   const fadeStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
   return (
