@@ -10,7 +10,8 @@ export type Edition = (typeof EDITIONS)[number];
 export const LevelSchema = v.picklist([3, 2]);
 export type Level = v.InferOutput<typeof LevelSchema>;
 
-export const LEVEL_FILTERS = ['3', '2', 'both'] as const;
+export const SINGLE_LEVELS = ['3', '2'] as const;
+export const LEVEL_FILTERS = [...SINGLE_LEVELS, 'both'] as const;
 export const LevelFilterSchema = v.picklist(LEVEL_FILTERS);
 export type LevelFilter = v.InferOutput<typeof LevelFilterSchema>;
 

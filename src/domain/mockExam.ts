@@ -1,4 +1,5 @@
-import type {LevelFilter} from './content';
+import {SINGLE_LEVELS, type LevelFilter} from './content';
+import type {Stats} from './statsSchema';
 
 export const PASS_PERCENT = 70;
 
@@ -32,4 +33,20 @@ export function getMaxExamScore(level: LevelFilter): number {
 /** The lowest whole score that reaches `PASS_PERCENT`. */
 export function getPassingScore(level: LevelFilter): number {
   return Math.ceil((getMaxExamScore(level) * PASS_PERCENT) / 100);
+}
+
+/** The latest mock of `levelFilter`'s level, or of either level for `both`. */
+export function findLastExamScore(
+  {lastExamScores}: Stats,
+  levelFilter: LevelFilter,
+): {score: number; maxScore: number} | undefined {
+  return (levelFilter === 'both' ? SINGLE_LEVELS : [levelFilter])
+    .flatMap(level => {
+      const exam = lastExamScores[level];
+      return exam ? {...exam, maxScore: getMaxExamScore(level)} : [];
+    })
+    .sort(
+      (first, second) =>
+        Date.parse(second.achievedAt) - Date.parse(first.achievedAt),
+    )[0];
 }

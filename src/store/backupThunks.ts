@@ -108,12 +108,11 @@ export function pickBackup(
   };
 }
 
-/** Merges a backup's `records` into the history. Resolves with whether they were stored. */
+/** Merges a backup's `records` into the history. */
 export function importBackup(
   records: readonly SessionRecord[],
   onProgress: ProgressListener,
-  onResult?: (result: BackupResult) => void,
-): AppThunk<Promise<boolean>> {
+): AppThunk<Promise<BackupResult>> {
   return (dispatch, getState, {learnerRepository}) =>
     learnerRepository.importRecords(records, onProgress).then(
       snapshot => {
@@ -121,12 +120,8 @@ export function importBackup(
         // Storage can still hold a session that launch refused to resume.
         const activeRun = selectActiveRun(getState()) && snapshot.activeRun;
         dispatch(snapshotLoaded({...snapshot, activeRun}));
-        onResult?.(createImportResult(previousStats, snapshot));
-        return true;
+        return createImportResult(previousStats, snapshot);
       },
-      (error: unknown) => {
-        onResult?.(createImportFailure(error, 'storageFailed'));
-        return false;
-      },
+      (error: unknown) => createImportFailure(error, 'storageFailed'),
     );
 }

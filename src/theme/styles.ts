@@ -1,6 +1,6 @@
 import {useTheme} from '@rneui/themed';
 import {StyleSheet, type ViewStyle} from 'react-native';
-import {CARD_RADIUS} from './metrics';
+import {CARD_PADDING, CARD_RADIUS} from './metrics';
 import {PALETTES, type ColorScheme, type Palette} from './palette';
 
 export function usePalette(): Palette {
@@ -28,5 +28,34 @@ export function getSurfaceStyle(palette: Palette): ViewStyle {
     borderColor: palette.border,
     borderWidth: 1,
     borderRadius: CARD_RADIUS,
+  };
+}
+
+/** Virtualized rows share no parent, so each draws its own part of the card. */
+export function getCardSegmentStyles(
+  palette: Palette,
+): Record<'top' | 'body' | 'bottom', ViewStyle> {
+  const body = {
+    paddingHorizontal: CARD_PADDING,
+    backgroundColor: palette.card,
+    borderColor: palette.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  };
+  return {
+    body,
+    top: {
+      ...body,
+      borderTopWidth: 1,
+      borderTopLeftRadius: CARD_RADIUS,
+      borderTopRightRadius: CARD_RADIUS,
+    },
+    bottom: {
+      ...body,
+      minHeight: CARD_RADIUS,
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: CARD_RADIUS,
+      borderBottomRightRadius: CARD_RADIUS,
+    },
   };
 }

@@ -50,7 +50,9 @@ test('a mock that runs out of time is graded as it stands', async ({
   await expect(app.getElement('exam-verdict')).toContainText('10 pts short');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(app.getElement('attempt-row-1')).toContainText('Timed out');
-  await app.tapElements('navigate-home', 'mode-weakness');
+  await app.tapElements('navigate-home');
+  await expect(app.getElement('mode-mockExam')).toContainText('4 / 20');
+  await app.tapElements('mode-weakness');
   await expect(app.getElement('qualifying-count')).toHaveText('4');
 });
 

@@ -226,7 +226,10 @@ export function createStoreDriver(storage: MemoryStorage, seed: number) {
     async importBackup(text: string) {
       const {records} = await readBackupContent(text);
       await runAction(
-        () => store.dispatch(importBackup(records, ignoreProgress)),
+        () =>
+          store
+            .dispatch(importBackup(records, ignoreProgress))
+            .then(({kind}) => kind !== 'importFailed'),
         () => applyImport(model, records),
       );
     },

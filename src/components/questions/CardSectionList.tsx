@@ -1,12 +1,7 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {Keyboard, SectionList, View} from 'react-native';
-import {
-  CARD_PADDING,
-  CARD_RADIUS,
-  COLUMN_STYLE,
-  PAGE_MARGIN,
-} from '../../theme/metrics';
-import {createStylesHook, getSurfaceStyle} from '../../theme/styles';
+import {COLUMN_STYLE, PAGE_MARGIN} from '../../theme/metrics';
+import {createStylesHook, getCardSegmentStyles} from '../../theme/styles';
 import {AppText} from '../AppText';
 import {Row} from '../Row';
 import {Tag} from '../Tag';
@@ -16,7 +11,7 @@ const INITIAL_CELL_COUNT = 14;
 /** In viewport heights. */
 const RENDER_WINDOW_SIZE = 7;
 
-export interface CardSection<Item> {
+interface CardSection<Item> {
   readonly key: string;
   readonly title: string;
   readonly tag?: string;
@@ -101,30 +96,12 @@ export function CardSectionList<Item>({
 }
 
 const useStyles = createStylesHook(palette => {
-  const card = {...getSurfaceStyle(palette), paddingHorizontal: CARD_PADDING};
+  const card = getCardSegmentStyles(palette);
   return {
     content: {...COLUMN_STYLE, flexGrow: 1, paddingHorizontal: PAGE_MARGIN},
-    cardTop: {
-      ...card,
-      paddingVertical: 10,
-      borderBottomWidth: 0,
-      borderBottomLeftRadius: 0,
-      borderBottomRightRadius: 0,
-    },
-    cardBody: {
-      ...card,
-      borderTopWidth: 0,
-      borderBottomWidth: 0,
-      borderRadius: 0,
-    },
-    cardBottom: {
-      ...card,
-      height: CARD_RADIUS,
-      marginBottom: PAGE_MARGIN,
-      borderTopWidth: 0,
-      borderTopLeftRadius: 0,
-      borderTopRightRadius: 0,
-    },
+    cardTop: {...card.top, paddingVertical: 10},
+    cardBody: card.body,
+    cardBottom: {...card.bottom, marginBottom: PAGE_MARGIN},
     title: {flex: 1},
     divider: {borderTopColor: palette.border, borderTopWidth: 1},
   };

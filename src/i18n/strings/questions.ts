@@ -26,7 +26,7 @@ export const ja = {
   recordTitle: 'この問題の成績',
   attemptCount: '解答数',
   correctCount: '正解数',
-  lastAnswered: '最終解答日：{{date, datetime(dateStyle: long)}}',
+  lastAnswered: '最終解答日：{{date}}',
   noRecord: 'まだ解答していません。解くと、ここに成績が表示されます。',
 };
 
@@ -62,6 +62,6 @@ export const en: typeof ja = {
   recordTitle: 'Your record',
   attemptCount: 'Attempts',
   correctCount: 'Correct',
-  lastAnswered: 'Last answered on {{date, datetime(dateStyle: long)}}',
+  lastAnswered: 'Last answered on {{date}}',
   noRecord: 'Not answered yet. Practice it to start your record.',
 };

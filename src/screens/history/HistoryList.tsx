@@ -8,13 +8,8 @@ import type {Session} from '../../domain/session';
 import {useAppSelector} from '../../store/hooks';
 import type {LearnerState} from '../../store/learnerSlice';
 import {selectToday} from '../../store/selectors';
-import {
-  CARD_PADDING,
-  CARD_RADIUS,
-  COLUMN_STYLE,
-  PAGE_MARGIN,
-} from '../../theme/metrics';
-import {createStylesHook} from '../../theme/styles';
+import {COLUMN_STYLE, PAGE_MARGIN} from '../../theme/metrics';
+import {createStylesHook, getCardSegmentStyles} from '../../theme/styles';
 import {formatNumber} from '../../utils/format';
 import {HistoryCards} from './HistoryCards';
 import {ReadErrorRow} from './ReadErrorRow';
@@ -46,7 +41,7 @@ export function HistoryList({learner}: HistoryListProps): ReactElement {
   const header = (
     <View style={styles.header}>
       <HistoryCards learner={learner} today={today} hasCalendar={hasPainted} />
-      <Row style={[styles.cardSegment, styles.cardTop]}>
+      <Row style={styles.cardTop}>
         <AppText role="heading" size="large" isBold style={styles.title}>
           {t('history.sessionsTitle')}
         </AppText>
@@ -71,7 +66,7 @@ export function HistoryList({learner}: HistoryListProps): ReactElement {
         item === HEADER_ITEM ? (
           header
         ) : (
-          <View style={styles.cardSegment}>
+          <View style={styles.cardBody}>
             <SessionRow
               testID={`session-row-${item.id}`}
               session={item}
@@ -82,7 +77,7 @@ export function HistoryList({learner}: HistoryListProps): ReactElement {
         )
       }
       ListFooterComponent={
-        <View style={[styles.cardSegment, styles.cardBottom]}>
+        <View style={styles.cardBottom}>
           {status === 'loading' && <LoadingIndicator />}
           {status === 'failed' && <ReadErrorRow onRetry={loadOlderSessions} />}
         </View>
@@ -91,29 +86,14 @@ export function HistoryList({learner}: HistoryListProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(palette => ({
-  page: {...COLUMN_STYLE, padding: PAGE_MARGIN},
-  header: {gap: PAGE_MARGIN},
-  title: {flex: 1},
-  // Virtualized rows share no parent, so each draws its own part of the card.
-  cardSegment: {
-    paddingHorizontal: CARD_PADDING,
-    backgroundColor: palette.card,
-    borderColor: palette.border,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-  },
-  cardTop: {
-    paddingTop: 12,
-    paddingBottom: 2,
-    borderTopWidth: 1,
-    borderTopLeftRadius: CARD_RADIUS,
-    borderTopRightRadius: CARD_RADIUS,
-  },
-  cardBottom: {
-    minHeight: CARD_RADIUS,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: CARD_RADIUS,
-    borderBottomRightRadius: CARD_RADIUS,
-  },
-}));
+const useStyles = createStylesHook(palette => {
+  const card = getCardSegmentStyles(palette);
+  return {
+    page: {...COLUMN_STYLE, padding: PAGE_MARGIN},
+    header: {gap: PAGE_MARGIN},
+    title: {flex: 1},
+    cardTop: {...card.top, paddingTop: 12, paddingBottom: 2},
+    cardBody: card.body,
+    cardBottom: card.bottom,
+  };
+});

@@ -7,7 +7,7 @@ import {SectionCard} from '../../components/SectionCard';
 import type {LevelFilter} from '../../domain/content';
 import {buildDailyQueue} from '../../domain/dailyQueue';
 import {getUpcomingExamDate} from '../../domain/examDate';
-import {getMaxExamScore} from '../../domain/mockExam';
+import {findLastExamScore} from '../../domain/mockExam';
 import type {SelectionContext} from '../../domain/selection';
 import {ExamCountdown} from './ExamCountdown';
 import {ExamDateRow} from './ExamDateRow';
@@ -26,7 +26,7 @@ export function ExamPracticeCard({
   const queue = buildDailyQueue(context);
   const dueCount = queue.dueQuestions.length;
   const unseenCount = queue.unseenQuestions.length;
-  const lastExam = context.stats.lastExamScores[level];
+  const lastExam = findLastExamScore(context.stats, level);
   const {settings, today} = context;
   const examDate = getUpcomingExamDate(settings, today);
   const rows = [
@@ -41,10 +41,7 @@ export function ExamPracticeCard({
       mode: 'mockExam',
       value: lastExam
         ? t('home.lastExam', {
-            score: t('common.examScore', {
-              score: lastExam.score,
-              maxScore: getMaxExamScore(level),
-            }),
+            score: t('common.examScore', lastExam),
           })
         : t('home.noExam'),
     },

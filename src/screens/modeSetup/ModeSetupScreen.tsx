@@ -11,7 +11,11 @@ import {useSessionStarter} from '../../components/session/useSessionStarter';
 import {StackScreen} from '../../components/StackScreen';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useSelectionContext, useTopics} from '../../context/contentHooks';
-import {matchesLevel, type LevelFilter} from '../../domain/content';
+import {
+  matchesLevel,
+  SINGLE_LEVELS,
+  type LevelFilter,
+} from '../../domain/content';
 import {MODE_RULES} from '../../domain/modes';
 import type {RootScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -20,8 +24,6 @@ import {selectSettings} from '../../store/selectors';
 import {RulesCard} from './RulesCard';
 import {SELECTION_SUMMARIZERS} from './selectionSummaries';
 import {TopicFilterCard} from './TopicFilterCard';
-
-const SINGLE_LEVELS = ['3', '2'] as const;
 
 export function ModeSetupScreen({
   route,

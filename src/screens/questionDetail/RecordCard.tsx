@@ -6,10 +6,12 @@ import {FigureRow} from '../../components/FigureRow';
 import {SectionCard} from '../../components/SectionCard';
 import {Tag} from '../../components/Tag';
 import {useFocusedSelector} from '../../context/useFocusedSelector';
+import {useLanguage} from '../../context/useLanguage';
 import {getLastResult} from '../../domain/lastResult';
 import {calculateAccuracy} from '../../domain/stats';
 import {selectStats} from '../../store/selectors';
 import {formatNumber, formatPercent} from '../../utils/format';
+import {formatDate} from '../../utils/formatDate';
 
 interface RecordCardProps {
   readonly questionId: string;
@@ -17,6 +19,7 @@ interface RecordCardProps {
 
 export function RecordCard({questionId}: RecordCardProps): ReactElement {
   const {t} = useTranslation();
+  const language = useLanguage();
   const stat = useFocusedSelector(selectStats).questions[questionId];
   return (
     <SectionCard
@@ -52,7 +55,9 @@ export function RecordCard({questionId}: RecordCardProps): ReactElement {
             ]}
           />
           <AppText size="caption" color="secondary" isCentered>
-            {t('questions.lastAnswered', {date: new Date(stat.lastAnsweredAt)})}
+            {t('questions.lastAnswered', {
+              date: formatDate(new Date(stat.lastAnsweredAt), language),
+            })}
           </AppText>
         </>
       ) : (

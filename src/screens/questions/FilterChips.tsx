@@ -4,11 +4,10 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Row} from '../../components/Row';
 import {Touchable} from '../../components/Touchable';
-import type {LevelFilter} from '../../domain/content';
+import {SINGLE_LEVELS, type LevelFilter} from '../../domain/content';
 import {MIN_TOUCH_SIZE, PAGE_MARGIN} from '../../theme/metrics';
 import {createStylesHook, getSurfaceStyle} from '../../theme/styles';
 
-const LEVEL_OPTIONS = ['3', '2'] as const;
 const RESULT_OPTIONS = ['missed', 'unseen'] as const;
 
 interface QuestionFilter {
@@ -59,7 +58,7 @@ export function FilterChips({
       role="group"
       aria-label={t('questions.filtersLabel')}
       style={styles.chips}>
-      {LEVEL_OPTIONS.map(level => (
+      {SINGLE_LEVELS.map(level => (
         <Chip
           key={level}
           testID={`filter-level-${level}`}

@@ -58,7 +58,7 @@ export function useBackupFlow(): BackupFlow {
     },
     runPickerTask,
     importRecords(records) {
-      dispatch(importBackup(records, startProgress('merge'), setStep));
+      dispatch(importBackup(records, startProgress('merge'))).then(setStep);
     },
     closeDialog: () => setStep(null),
   };
