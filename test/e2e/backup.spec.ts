@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
+import {pickFile} from './support/sceneActions';
 
 async function exportBackup(app: AppDriver) {
   const downloadEvent = app.page.waitForEvent('download');
@@ -9,17 +10,6 @@ async function exportBackup(app: AppDriver) {
   expect(download.suggestedFilename()).toBe('shiwakefuda-2027-01-07.json');
   await app.tapElements('dialog-cancel');
   return readFileSync(await download.path(), 'utf8');
-}
-
-async function pickFile(app: AppDriver, testId: string, text: string) {
-  const chooserEvent = app.page.waitForEvent('filechooser');
-  await app.tapElements(testId);
-  const chooser = await chooserEvent;
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
 }
 
 async function readHistoryText(app: AppDriver, sessionCount: number) {
