@@ -93,8 +93,8 @@ for (const {viewport, insets} of PHONES) {
           'amount-slot-credit-0',
         );
         await expect(app.getElement('keypad')).toBeVisible();
-        await expect(app.getElement('amount-slot-credit-0')).toBeInViewport({
-          ratio: 0.95,
+        await expect(app.getElement('transaction-text')).toBeInViewport({
+          ratio: 0.5,
         });
         await expectUsableDrill(app, insets, 'finish-exam');
 
@@ -102,6 +102,9 @@ for (const {viewport, insets} of PHONES) {
         await expect(app.getElement('amount-slot-credit-0')).toHaveText(
           '1,200',
         );
+        await expect(app.getElement('amount-slot-credit-0')).toBeInViewport({
+          ratio: 0.95,
+        });
       });
     });
   }

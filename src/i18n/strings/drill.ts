@@ -39,7 +39,7 @@ export const ja = {
     cancel: '続ける',
   },
   keypad: {
-    target: '{{side}} {{number}}行目',
+    target: '{{side}} {{number}}行目 {{account}}',
     confirm: '確定',
     clear: 'すべて消す',
     backspace: '1文字消す',
@@ -108,7 +108,7 @@ export const en: typeof ja = {
     cancel: 'Keep going',
   },
   keypad: {
-    target: '{{side}} line {{number}}',
+    target: '{{side}} line {{number}} {{account}}',
     confirm: 'Enter',
     clear: 'Clear',
     backspace: 'Backspace',

@@ -18,16 +18,17 @@ const SCROLL_MARGIN = 8;
 
 /** A slot of the line that the learner is filling. */
 function findActiveSlot(board: RootState['board']): SlotAddress {
-  const {draft, activeSide: side, keypad} = board;
+  const {draft, activeSide: side} = board;
   const indexes = (['account', 'amount'] as const).map(
     kind => findEmptySlot(draft, side, kind)?.index ?? MAX_LINES_PER_SIDE - 1,
   );
-  return keypad?.slot ?? {side, index: Math.min(...indexes), kind: 'account'};
+  return {side, index: Math.min(...indexes), kind: 'account'};
 }
 
 /**
  * Scrolls the text and the board together where they do not fit. A question
- * opens at its top, and each action then brings the active line into view.
+ * opens at its top, and each action then brings the active line into view. While the
+ * keypad is open the text takes priority, since the learner types its figures.
  */
 export function BoardViewport({children}: PropsWithChildren): ReactElement {
   const store = useAppStore();
@@ -35,12 +36,12 @@ export function BoardViewport({children}: PropsWithChildren): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const heightsRef = useRef({viewport: 0, content: 0});
-  const hasActedRef = useRef(false);
+  const followsLineRef = useRef(false);
 
   const updateScrollOffset = useCallback(() => {
     const scrollToOffset = (y: number): void =>
       scrollViewRef.current?.scrollTo({y, animated: false});
-    if (!hasActedRef.current) {
+    if (!followsLineRef.current) {
       scrollToOffset(0);
       return;
     }
@@ -69,9 +70,11 @@ export function BoardViewport({children}: PropsWithChildren): ReactElement {
     let previousBoard = store.getState().board;
     return store.subscribe(() => {
       const {board} = store.getState();
+      const isTyping = board.keypad !== null && previousBoard.keypad !== null;
       // Opening a prepared question gives an equal board, which is not an action.
-      if (!shallowEqual(board, previousBoard)) {
-        hasActedRef.current = board.item === previousBoard.item;
+      if (!isTyping && !shallowEqual(board, previousBoard)) {
+        followsLineRef.current =
+          board.item === previousBoard.item && board.keypad === null;
         previousBoard = board;
         updateScrollOffset();
       }

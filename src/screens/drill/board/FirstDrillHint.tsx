@@ -24,14 +24,16 @@ export function FirstDrillHint({
   isAboveBoard = false,
 }: FirstDrillHintProps): ReactElement | null {
   const {t} = useTranslation();
-  const isFirstQuestion = useAppSelector(
+  const isApplicable = useAppSelector(
     state =>
-      selectStats(state).totals.attempts === 0 && state.board.position === 0,
+      selectStats(state).totals.attempts === 0 &&
+      state.board.position === 0 &&
+      state.board.keypad === null,
   );
   const isVisible = useAppSelector(
-    state => isFirstQuestion && !hasCompleteLineOnEachSide(selectDraft(state)),
+    state => isApplicable && !hasCompleteLineOnEachSide(selectDraft(state)),
   );
-  return isVisible || (isFirstQuestion && isAboveBoard) ? (
+  return isVisible || (isApplicable && isAboveBoard) ? (
     <View
       testID="drill-hint"
       aria-hidden={!isVisible}

@@ -6,6 +6,7 @@ import {Row} from '../../../components/Row';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {evaluateExpression} from '../../../domain/calculator';
 import {useAppSelector} from '../../../store/hooks';
+import {selectDraft} from '../../../store/selectors';
 import {CONTROL_RADIUS} from '../../../theme/metrics';
 import {createStylesHook} from '../../../theme/styles';
 import {formatExpression, formatNumber} from '../../../utils/format';
@@ -14,6 +15,7 @@ export function KeypadDisplay(): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
   const keypad = useAppSelector(state => state.board.keypad);
+  const draft = useAppSelector(selectDraft);
   const errorMessage = keypad?.error
     ? t(`drill.keypad.errors.${keypad.error}`)
     : '';
@@ -35,10 +37,11 @@ export function KeypadDisplay(): ReactElement | null {
         </AppText>
       ) : (
         <Row isJustified>
-          <AppText size="caption" color="secondary">
+          <AppText size="caption" color="secondary" style={styles.target}>
             {t('drill.keypad.target', {
               side: t(`common.sides.${slot.side}`),
               number: slot.index + 1,
+              account: draft[slot.side][slot.index]?.account ?? '',
             })}
           </AppText>
           {'amount' in evaluation &&
@@ -71,6 +74,7 @@ const useStyles = createStylesHook(palette => ({
     borderRadius: CONTROL_RADIUS,
     backgroundColor: palette.background,
   },
+  target: {flexShrink: 1},
   invalid: {backgroundColor: palette.error.tint},
   expression: {textAlign: 'right'},
 }));
