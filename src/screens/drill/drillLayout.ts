@@ -14,3 +14,10 @@ export function useContentWidth(): number {
 export function useIsShortScreen(): boolean {
   return useSafeAreaFrame().height <= MAX_SHORT_SCREEN_HEIGHT;
 }
+
+const TALLEST_PHONE_HEIGHT = 960;
+
+/** A tablet's extra height goes above the question, which keeps the board near the tray. */
+export function useTopMargin(): number {
+  return Math.max(0, useSafeAreaFrame().height - TALLEST_PHONE_HEIGHT);
+}

@@ -13,6 +13,7 @@ import type {RootState} from '../../../store/createAppStore';
 import {useAppStore} from '../../../store/hooks';
 import {PAGE_STYLE} from '../../../theme/metrics';
 import {useDragController} from '../drag/DragContext';
+import {useTopMargin} from '../drillLayout';
 
 const SCROLL_MARGIN = 8;
 
@@ -33,6 +34,7 @@ function findActiveSlot(board: RootState['board']): SlotAddress {
 export function BoardViewport({children}: PropsWithChildren): ReactElement {
   const store = useAppStore();
   const {geometry} = useDragController();
+  const marginTop = useTopMargin();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const heightsRef = useRef({viewport: 0, content: 0});
@@ -90,7 +92,7 @@ export function BoardViewport({children}: PropsWithChildren): ReactElement {
     <View
       ref={geometry.viewportRef}
       collapsable={false}
-      style={styles.viewport}>
+      style={[styles.viewport, {marginTop}]}>
       <ScrollView
         ref={scrollViewRef}
         testID="board-viewport"
